@@ -1,0 +1,31 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const esModules = '@litertjs|image-dimensions';
+
+module.exports = {
+  // Tests run real text recognition and real Skia on the CPU.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns: [`/node_modules/(?!${esModules}|expo/virtual)`],
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreens.ts'],
+      moduleNameMapper,
+      transformIgnorePatterns: [
+        `/node_modules/(?!${esModules}|@shopify|@?react-native|@?expo|standard-navigation)`,
+        ...transformIgnorePatterns.slice(1),
+      ],
+    },
+  ],
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { boxSchema } from './geometry';
+
+/** Each stroke is a flat list: x, y, x, y... */
+const strokesSchema = z.array(z.array(z.number()));
+
+export const signatureSchema = z.object({
+  id: z.uuid(),
+  strokes: strokesSchema,
+  createdAt: z.number(),
+});
+export type Signature = z.infer<typeof signatureSchema>;
+
+/** A mark over a page. Positions run from 0 to 1 on the finished page. */
+export const annotationSchema = z.object({
+  id: z.uuid(),
+  pageId: z.uuid(),
+  kind: z.enum(['highlight', 'ink', 'text', 'signature']),
+  points: z.array(z.number()).nullable(),
+  rect: boxSchema.nullable(),
+  color: z.string(),
+  /** As a share of the page's width. */
+  strokeWidth: z.number(),
+  text: z.string().nullable(),
+  signatureId: z.uuid().nullable(),
+  /** A placed signature keeps its own copy, so deleting the saved one changes no document. */
+  signatureStrokes: strokesSchema.nullable(),
+  createdAt: z.number(),
+});
+export type Annotation = z.infer<typeof annotationSchema>;
