@@ -21,8 +21,11 @@ function importScripts(file: string): void {
 }
 
 async function load(): Promise<ModelRunner> {
+  const { warn } = console;
   Object.assign(globalThis, { self: globalThis, importScripts });
-  await loadLiteRt(RUNTIME_FOLDER);
+  // It warns that Node has no WebGPU, which the model does not use.
+  console.warn = () => {};
+  await loadLiteRt(RUNTIME_FOLDER).finally(() => (console.warn = warn));
   // Left in place, it would make tesseract.js take Node for a web worker.
   Reflect.deleteProperty(globalThis, 'importScripts');
   return compileModel(new Uint8Array(readFileSync(MODEL_FILE)));

@@ -1,0 +1,36 @@
+import { Stack } from 'expo-router';
+
+import { NoticeBar } from '@/components/app/NoticeBar';
+import { QuestionDialog } from '@/components/app/QuestionDialog';
+import { OverlayHost } from '@/components/ui';
+import { useColours } from '@/theme';
+
+export { Failure as ErrorBoundary } from '@/components/app/Failure';
+
+/** A screen that is opened by a link gets the Library behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+// Pushed rather than presented as native modals, which would cover OverlayHost. The back swipe is
+// off, because it would fight with drawing and dragging at the screen's edge.
+const FROM_BELOW = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+export default function RootLayout() {
+  const contentStyle = { backgroundColor: useColours().background };
+  return (
+    <>
+      <OverlayHost>
+        <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="camera" options={FROM_BELOW} />
+          <Stack.Screen name="review" options={{ gestureEnabled: false }} />
+          <Stack.Screen name="annotate/[id]" options={FROM_BELOW} />
+          <Stack.Screen name="signature" options={FROM_BELOW} />
+          <Stack.Screen name="share" options={FROM_BELOW} />
+          <Stack.Screen name="paywall" options={FROM_BELOW} />
+        </Stack>
+        <QuestionDialog />
+      </OverlayHost>
+      <NoticeBar />
+    </>
+  );
+}

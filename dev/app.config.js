@@ -1,0 +1,12 @@
+const { expo } = require('../app.json');
+
+// The slug and scheme are the app's own, so that its development build finds this server.
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  scheme: expo.scheme,
+  version: expo.version,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+  web: { bundler: 'metro', output: 'single' },
+};

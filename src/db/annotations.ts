@@ -1,0 +1,40 @@
+import type { Annotation } from '@/model/annotation';
+
+import type { Reader, Transaction } from './Database';
+import { putRow } from './putRow';
+
+type JsonColumn = 'points' | 'rect' | 'signatureStrokes';
+type AnnotationRow = Omit<Annotation, JsonColumn> & Record<JsonColumn, string>;
+
+/** In drawing order, from the bottom up. */
+export async function listAnnotations(reader: Reader, pageId: string): Promise<Annotation[]> {
+  const rows = await reader.all<AnnotationRow>(
+    `SELECT id, pageId, kind, points, rect, color, strokeWidth, text, signatureId,
+            signatureStrokes, createdAt
+     FROM annotations WHERE pageId = ? ORDER BY position`,
+    [pageId],
+  );
+  return rows.map((row) => ({
+    ...row,
+    points: JSON.parse(row.points),
+    rect: JSON.parse(row.rect),
+    signatureStrokes: JSON.parse(row.signatureStrokes),
+  }));
+}
+
+export async function replaceAnnotations(
+  transaction: Transaction,
+  pageId: string,
+  annotations: Annotation[],
+): Promise<void> {
+  await transaction.run('DELETE FROM annotations WHERE pageId = ?', [pageId]);
+  for (const [position, annotation] of annotations.entries()) {
+    await putRow(transaction, 'annotations', {
+      ...annotation,
+      position,
+      points: JSON.stringify(annotation.points),
+      rect: JSON.stringify(annotation.rect),
+      signatureStrokes: JSON.stringify(annotation.signatureStrokes),
+    });
+  }
+}

@@ -1,0 +1,55 @@
+import type { Page } from '@/model/page';
+
+import type { Reader, Transaction } from './Database';
+import { putRow } from './putRow';
+
+type PageRow = Omit<Page, 'corners' | 'ocrBlocks'> & { corners: string; ocrBlocks: string };
+
+const SELECT_PAGES = `
+  SELECT id, documentId, originalImagePath, processedImagePath, thumbnailPath, corners, rotation,
+         filter, stage, width, height, ocrText, ocrBlocks
+  FROM pages`;
+
+function fromRow(row: PageRow): Page {
+  return { ...row, corners: JSON.parse(row.corners), ocrBlocks: JSON.parse(row.ocrBlocks) };
+}
+
+function putPage(transaction: Transaction, page: Page, position: number): Promise<void> {
+  return putRow(transaction, 'pages', {
+    ...page,
+    position,
+    corners: JSON.stringify(page.corners),
+    ocrBlocks: JSON.stringify(page.ocrBlocks),
+  });
+}
+
+export async function listPages(reader: Reader, documentId: string): Promise<Page[]> {
+  const query = `${SELECT_PAGES} WHERE documentId = ? ORDER BY position`;
+  const rows = await reader.all<PageRow>(query, [documentId]);
+  return rows.map(fromRow);
+}
+
+export async function getPage(reader: Reader, id: string): Promise<Page | null> {
+  const [row] = await reader.all<PageRow>(`${SELECT_PAGES} WHERE id = ?`, [id]);
+  return row ? fromRow(row) : null;
+}
+
+/** Stores a page in the place it has. One that was deleted meanwhile stays deleted. */
+export async function updatePage(transaction: Transaction, page: Page): Promise<void> {
+  const query = 'SELECT position FROM pages WHERE id = ?';
+  const [stored] = await transaction.all<{ position: number }>(query, [page.id]);
+  if (stored) await putPage(transaction, page, stored.position);
+}
+
+/** Makes these the document's pages, in this order. Those that stay keep their annotations. */
+export async function replacePages(
+  transaction: Transaction,
+  documentId: string,
+  pages: Page[],
+): Promise<void> {
+  await transaction.run(
+    'DELETE FROM pages WHERE documentId = ? AND id NOT IN (SELECT value FROM json_each(?))',
+    [documentId, JSON.stringify(pages.map((page) => page.id))],
+  );
+  for (const [position, page] of pages.entries()) await putPage(transaction, page, position);
+}
