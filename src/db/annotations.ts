@@ -1,6 +1,8 @@
-import type { Annotation } from '@/model/annotation';
+import type { AnnotatedPage, Annotation } from '@/model/annotation';
 
 import type { Reader, Transaction } from './Database';
+import { editDocument, getDocument } from './documents';
+import { listPages } from './pages';
 import { putRow } from './putRow';
 
 type JsonColumn = 'points' | 'rect' | 'signatureStrokes';
@@ -37,4 +39,30 @@ export async function replaceAnnotations(
       signatureStrokes: JSON.stringify(annotation.signatureStrokes),
     });
   }
+}
+
+export async function listAnnotatedPages(
+  reader: Reader,
+  documentId: string,
+): Promise<AnnotatedPage[]> {
+  const annotated: AnnotatedPage[] = [];
+  for (const page of await listPages(reader, documentId)) {
+    annotated.push({ ...page, annotations: await listAnnotations(reader, page.id) });
+  }
+  return annotated;
+}
+
+/** Stores the marks of the pages that changed. A page that was deleted meanwhile stays deleted. */
+export async function saveAnnotations(
+  transaction: Transaction,
+  documentId: string,
+  byPageId: Map<string, Annotation[]>,
+  now: number,
+): Promise<void> {
+  const document = await getDocument(transaction, documentId);
+  for (const pageId of document?.pageIds ?? []) {
+    const annotations = byPageId.get(pageId);
+    if (annotations) await replaceAnnotations(transaction, pageId, annotations);
+  }
+  await editDocument(transaction, documentId, now, { pdfPath: null });
 }

@@ -1,4 +1,5 @@
-import type { Signature } from '@/model/annotation';
+import { MAX_SIGNATURES, type Signature } from '@/model/annotation';
+import { UserError } from '@/model/UserError';
 
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
@@ -17,4 +18,19 @@ export function putSignature(transaction: Transaction, signature: Signature): Pr
 
 export function deleteSignature(transaction: Transaction, id: string): Promise<void> {
   return transaction.run('DELETE FROM signatures WHERE id = ?', [id]);
+}
+
+/** Sync can bring in more than the limit. Those stay, and a new one still takes the place of one. */
+export async function saveSignature(
+  transaction: Transaction,
+  signature: Signature,
+  replacedId?: string,
+): Promise<void> {
+  const saved = await listSignatures(transaction);
+  const replaced = saved.find(({ id }) => id === replacedId);
+  if (!replaced && saved.length >= MAX_SIGNATURES) {
+    throw new UserError(`You can keep ${MAX_SIGNATURES} signatures. Choose one to replace.`);
+  }
+  if (replaced) await deleteSignature(transaction, replaced.id);
+  await putSignature(transaction, signature);
 }

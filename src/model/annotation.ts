@@ -1,12 +1,16 @@
 import { z } from 'zod';
 
 import { boxSchema } from './geometry';
+import type { Page } from './page';
+
+export const MAX_SIGNATURES = 3;
 
 /** Each stroke is a flat list: x, y, x, y... */
 const strokesSchema = z.array(z.array(z.number()));
 
 export const signatureSchema = z.object({
   id: z.uuid(),
+  /** In points on the pad. Only their shape matters. */
   strokes: strokesSchema,
   createdAt: z.number(),
 });
@@ -17,10 +21,12 @@ export const annotationSchema = z.object({
   id: z.uuid(),
   pageId: z.uuid(),
   kind: z.enum(['highlight', 'ink', 'text', 'signature']),
+  /** The stroke of a highlight or of ink. */
   points: z.array(z.number()).nullable(),
+  /** Where text or a signature lies. */
   rect: boxSchema.nullable(),
   color: z.string(),
-  /** As a share of the page's width. */
+  /** As a share of the page's width. For text, it is the size of the letters. */
   strokeWidth: z.number(),
   text: z.string().nullable(),
   signatureId: z.uuid().nullable(),
@@ -29,3 +35,8 @@ export const annotationSchema = z.object({
   createdAt: z.number(),
 });
 export type Annotation = z.infer<typeof annotationSchema>;
+
+export interface AnnotatedPage extends Page {
+  /** In drawing order, from the bottom up. */
+  annotations: Annotation[];
+}
