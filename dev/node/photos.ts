@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import type { SkiaApi } from '@/imaging/skia';
+import { makeUprightJpeg } from '@/imaging/uprightJpeg';
 import type { Files } from '@/services/Files';
 import type { Photos, PickedPhoto } from '@/services/Photos';
 
-import { makeUprightJpeg } from '../shared/uprightJpeg';
 import { readUri } from './files';
+
+const TEMPORARY_FOLDER = 'photos';
 
 export interface NodePhotos extends Photos {
   /** Sets the files that the next `pick` returns. */
@@ -33,10 +35,17 @@ export function createNodePhotos(skia: SkiaApi, cache: Files): NodePhotos {
     },
 
     pick: () => Promise.all(picked.splice(0).map(describePhoto)),
+    read: readUri,
+    releaseAll: () => cache.remove(TEMPORARY_FOLDER),
+
+    async release(uri) {
+      // This picker makes no copies, so a file outside the cache is somebody's original.
+      if (uri.startsWith(`${cache.uri('')}/`)) await rm(fileURLToPath(uri), { force: true });
+    },
 
     async toUprightJpeg(uri, longSide) {
       const { bytes, width, height } = makeUprightJpeg(skia, await readUri(uri), longSide);
-      const path = `photos/${randomUUID()}.jpg`;
+      const path = `${TEMPORARY_FOLDER}/${randomUUID()}.jpg`;
       await cache.write(path, bytes);
       return { uri: cache.uri(path), width, height };
     },

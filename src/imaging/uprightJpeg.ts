@@ -1,0 +1,28 @@
+import { shrinkToFit } from '@/model/geometry';
+
+import { disposing } from './disposing';
+import {
+  decodeImage,
+  drawStretched,
+  encodeJpeg,
+  paintImage,
+  sizeOf,
+  type EncodedImage,
+} from './images';
+import type { SkiaApi } from './skia';
+
+/** From 0 to 100. High, since every filter starts again from the kept photo. */
+export const PHOTO_QUALITY = 92;
+
+/** Puts an image on white, no longer than `longSide`. Skia applies EXIF orientation as it decodes. */
+export function makeUprightJpeg(skia: SkiaApi, file: Uint8Array, longSide: number): EncodedImage {
+  return disposing((own) => {
+    const photo = own(decodeImage(skia, file));
+    const size = shrinkToFit(sizeOf(photo), longSide);
+    const opaque = paintImage(skia, size, (canvas) => {
+      canvas.clear(skia.Color('white'));
+      drawStretched(skia, canvas, photo, size);
+    });
+    return encodeJpeg(own(opaque), PHOTO_QUALITY);
+  });
+}
