@@ -1,0 +1,47 @@
+import { placePage } from '@/capture/draftEdits';
+import type { DraftKeeper } from '@/capture/draftKeeper';
+import { newDraftPage, newScanDraft } from '@/capture/newDraft';
+import { requireRoom } from '@/capture/scanLimits';
+import type { Placement } from '@/model/draft';
+import { usableFilter } from '@/rules/plans';
+
+import type { Core } from '../Core';
+
+interface NewPhoto {
+  /** A temporary file, which is taken over, or removed if it cannot be. */
+  uri: string;
+  isUpright: boolean;
+  placement: Placement;
+  /** Where the scan goes, if this is its first page. */
+  openVaultId: string | null;
+}
+
+/** Resolves with the page's id, once its photo is on disk and the draft points at it. */
+export async function addPage(
+  { services, planStore, settingsStore }: Core,
+  keeper: DraftKeeper,
+  { uri, isUpright, placement, openVaultId }: NewPhoto,
+): Promise<string> {
+  const { files, photos, newId } = services;
+  const filter = usableFilter(planStore.getState().plan, settingsStore.getState().defaultFilter);
+  const id = newId();
+
+  try {
+    let draft = keeper.current();
+    requireRoom(draft, placement, planStore.getState());
+    if (!draft || draft.pages.length === 0) {
+      // Stored ahead of the photo, so that the sweep knows of the folder if the app is killed.
+      draft = newScanDraft(newId(), openVaultId);
+      await keeper.begin(draft);
+    }
+    await keeper.withNewFile(draft, async (photoPath) => {
+      await files.moveIn(uri, photoPath);
+      const page = newDraftPage({ id, photoPath, isUpright, filter });
+      await keeper.change((latest) => placePage(latest, page, placement));
+    });
+    return id;
+  } catch (error) {
+    await photos.release(uri);
+    throw error;
+  }
+}
