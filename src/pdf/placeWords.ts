@@ -1,0 +1,74 @@
+import type { Box } from '@/model/geometry';
+import type { OcrBlock } from '@/model/page';
+import { isRightToLeft, needsSpaceBetween } from '@/rules/scripts';
+import { boxAround, splitIntoLines } from '@/rules/textLines';
+
+export interface PlacedWord {
+  /** The characters as they stand on the page, from left to right. */
+  glyphs: string;
+  box: Box;
+  isFollowedBySpace: boolean;
+}
+
+/** Words share a baseline while together they are at most this much taller than the tallest. */
+const LEVEL_TOLERANCE = 1.35;
+
+/** A number or a Latin word, which keeps its order amid Arabic, or else one character. */
+const ORDERED_PART = /[a-z\d\u0660-\u0669]+(?:[.,:/\u066b\u066c-][a-z\d\u0660-\u0669]+)*|./giu;
+
+/** A PDF holds Arabic in the order in which it is seen, and its readers turn it back. */
+function leftToRight(text: string): string {
+  if (!isRightToLeft(text)) return text;
+  return (text.match(ORDERED_PART) ?? []).reverse().join('');
+}
+
+/**
+ * Gives neighbours one top and bottom. A box hugs its letters, and a reader would take "on" and
+ * "Play" for different lines. A slanting line gets several such steps.
+ */
+function levelBoxes(boxes: Box[]): Box[] {
+  const steps: { boxes: Box[]; around: Box; tallest: number }[] = [];
+  for (const box of boxes) {
+    const step = steps[steps.length - 1];
+    const joined = step && {
+      boxes: [...step.boxes, box],
+      around: boxAround(step.around, box),
+      tallest: Math.max(step.tallest, box.h),
+    };
+    if (joined && joined.around.h <= LEVEL_TOLERANCE * joined.tallest) {
+      steps[steps.length - 1] = joined;
+    } else {
+      steps.push({ boxes: [box], around: box, tallest: box.h });
+    }
+  }
+  return steps.flatMap((step) =>
+    step.boxes.map(({ x, w }) => ({ x, w, y: step.around.y, h: step.around.h })),
+  );
+}
+
+/** Readers take any gap for a space, so words that need none are made to touch. */
+function touchesNext(word: OcrBlock, next: OcrBlock | undefined): boolean {
+  if (!next || needsSpaceBetween(word.text, next.text)) return false;
+  const gap = next.box.x - (word.box.x + word.box.w);
+  return Math.abs(gap) < word.box.w / word.text.length;
+}
+
+function placeLine(line: OcrBlock[]): PlacedWord[] {
+  const hasArabic = line.some((word) => isRightToLeft(word.text));
+  const words = hasArabic ? [...line].sort((a, b) => a.box.x - b.box.x) : line;
+
+  return levelBoxes(words.map((word) => word.box)).map((box, index) => {
+    const [word, next] = [words[index], words[index + 1]];
+    const touches = touchesNext(word, next);
+    return {
+      glyphs: leftToRight(word.text),
+      box: touches ? { ...box, w: next.box.x - box.x } : box,
+      isFollowedBySpace: !touches,
+    };
+  });
+}
+
+/** Lays out a page's words so that PDF readers find its words, spaces and lines again. */
+export function placeWords(words: OcrBlock[]): PlacedWord[] {
+  return splitIntoLines(words.filter((word) => word.text !== '')).flatMap(placeLine);
+}

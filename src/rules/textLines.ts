@@ -1,0 +1,32 @@
+import type { Box } from '@/model/geometry';
+
+import { needsSpaceBetween } from './scripts';
+
+/** Splits words that are in reading order into their printed lines. */
+export function splitIntoLines<Word extends { line: number }>(words: Word[]): Word[][] {
+  const lines: Word[][] = [];
+  for (const [index, word] of words.entries()) {
+    if (word.line !== words[index - 1]?.line) lines.push([]);
+    lines[lines.length - 1].push(word);
+  }
+  return lines;
+}
+
+/** The words as one text, with a line for each printed line. */
+export function joinWords(words: { text: string; line: number }[]): string {
+  return splitIntoLines(words)
+    .map((line) =>
+      line
+        .map((word) => word.text)
+        .reduce((text, word) => text + (needsSpaceBetween(text, word) ? ' ' : '') + word),
+    )
+    .join('\n');
+}
+
+export function boxAround(first: Box, second: Box): Box {
+  const x = Math.min(first.x, second.x);
+  const y = Math.min(first.y, second.y);
+  const right = Math.max(first.x + first.w, second.x + second.w);
+  const bottom = Math.max(first.y + first.h, second.y + second.h);
+  return { x, y, w: right - x, h: bottom - y };
+}
