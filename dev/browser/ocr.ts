@@ -1,0 +1,13 @@
+import type { OcrEngine } from '@/services/OcrEngine';
+
+import { createTesseractOcr } from '../shared/tesseractOcr';
+import { fetchBytes } from './files';
+
+/** The addresses are links in dev/public. */
+export const browserOcr: OcrEngine = createTesseractOcr({
+  paths: { langPath: '/tessdata', workerPath: '/tesseract-worker.js', corePath: '/tesseract-core' },
+  async load(uri) {
+    const bytes = await fetchBytes(uri);
+    return { bytes, image: new Blob([bytes]) };
+  },
+});
