@@ -1,0 +1,84 @@
+import type { ScanDocument } from '@/model/document';
+import type { Page, PageStage } from '@/model/page';
+
+import type { Reader, Transaction } from './Database';
+import { editDocument } from './documents';
+import { getPage, updatePage } from './pages';
+
+/** One piece of work for the page queue, and when its document last changed. */
+export type Step = { documentId: string; updatedAt: number } & (
+  { kind: 'toRender' | 'toRead'; pageId: string } | { kind: 'toWritePdf'; pageId: null }
+);
+
+/**
+ * All waiting work, most urgent first. Someone is watching pages being rendered, so that goes
+ * ahead of everything else. A PDF waits until its pages are finished.
+ */
+export function listSteps(reader: Reader): Promise<Step[]> {
+  return reader.all<Step>(`
+    WITH waitingPages AS (
+      SELECT stage AS kind, documentId, id AS pageId, position
+      FROM pages WHERE stage IN ('toRender', 'toRead')
+    ), waitingPdfs AS (
+      SELECT 'toWritePdf', id, NULL, 0 FROM documents
+      WHERE pdfPath IS NULL
+        AND id NOT IN (SELECT documentId FROM waitingPages)
+        AND EXISTS (SELECT 1 FROM pages
+                    WHERE documentId = documents.id AND processedImagePath IS NOT NULL)
+    )
+    SELECT kind, documentId, pageId, updatedAt
+    FROM (SELECT * FROM waitingPages UNION ALL SELECT * FROM waitingPdfs)
+    JOIN documents ON documents.id = documentId
+    ORDER BY kind = 'toRender' DESC, createdAt DESC, documentId, position`);
+}
+
+/** A document's state follows from the stages of its pages. */
+export async function ocrStateOf(
+  reader: Reader,
+  documentId: string,
+): Promise<ScanDocument['ocrState']> {
+  const query = 'SELECT DISTINCT stage FROM pages WHERE documentId = ?';
+  const rows = await reader.all<{ stage: PageStage }>(query, [documentId]);
+  const stages = rows.map((row) => row.stage);
+  if (stages.includes('toRender')) return 'pending';
+  if (stages.includes('toRead')) return 'running';
+  return stages.every((stage) => stage === 'done') ? 'done' : 'failed';
+}
+
+async function notePagesChanged(transaction: Transaction, documentId: string, now: number) {
+  const ocrState = await ocrStateOf(transaction, documentId);
+  await editDocument(transaction, documentId, now, { ocrState, pdfPath: null });
+}
+
+/**
+ * Stores what a step made of `page`, and says whether it did. A step takes seconds: if the page
+ * was edited or deleted meanwhile, the result is out of date and nothing is stored.
+ */
+export async function advancePage(
+  transaction: Transaction,
+  page: Page,
+  changes: Partial<Page>,
+  now: number,
+): Promise<boolean> {
+  const stored = await getPage(transaction, page.id);
+  if (JSON.stringify(stored) !== JSON.stringify(page)) return false;
+  await updatePage(transaction, { ...page, ...changes });
+  await notePagesChanged(transaction, page.documentId, now);
+  return true;
+}
+
+/** Sends a document's pages at these stages back to the queue, to the step that they need. */
+export async function requeuePages(
+  transaction: Transaction,
+  documentId: string,
+  stages: PageStage[],
+  now: number,
+): Promise<void> {
+  const requeued = await transaction.all(
+    `UPDATE pages SET stage = iif(stage = 'renderFailed', 'toRender', 'toRead')
+     WHERE documentId = ? AND stage IN (SELECT value FROM json_each(?))
+     RETURNING id`,
+    [documentId, JSON.stringify(stages)],
+  );
+  if (requeued.length > 0) await notePagesChanged(transaction, documentId, now);
+}

@@ -1,0 +1,66 @@
+import { yieldToScreen } from '@/async/yieldToScreen';
+import { listAnnotations } from '@/db/annotations';
+import { getDocument, updateDocument } from '@/db/documents';
+import { advancePage, ocrStateOf, type Step } from '@/db/pageQueue';
+import { listPages } from '@/db/pages';
+import { flattenPage } from '@/export/flattenPage';
+import type { Page } from '@/model/page';
+import { documentFilePath, documentFolder } from '@/model/paths';
+import { readStoredPdfPage } from '@/pdf/storedPdfPage';
+import { writePdf, type PdfPage } from '@/pdf/writePdf';
+import type { Files } from '@/services/Files';
+
+import type { QueueContext } from './QueueContext';
+import { storeFiles } from './storeFiles';
+
+async function findPageWithLostImage(files: Files, pages: Page[]): Promise<Page | null> {
+  for (const page of pages) {
+    const path = page.processedImagePath;
+    if (path !== null && (await files.size(path)) === null) return page;
+  }
+  return null;
+}
+
+/** A page that could not be rendered has no image, and is left out. */
+async function flattenPages({ db, services }: QueueContext, pages: Page[]): Promise<PdfPage[]> {
+  const flattened: PdfPage[] = [];
+  for (const page of pages.filter(({ processedImagePath }) => processedImagePath !== null)) {
+    const annotations = await listAnnotations(db, page.id);
+    const stored = await readStoredPdfPage(services.files, page);
+    flattened.push(flattenPage(services, stored, { annotations, masks: [] }));
+    if (annotations.length > 0) await yieldToScreen();
+  }
+  return flattened;
+}
+
+/** Writes the document's own PDF: every page with its annotations, and no watermark. */
+export async function pdfStep(context: QueueContext, { documentId }: Step): Promise<void> {
+  const { db } = context;
+  const { files, clock, newId } = context.services;
+  const document = await getDocument(db, documentId);
+  if (!document) return;
+  const pages = await listPages(db, documentId);
+
+  const damaged = await findPageWithLostImage(files, pages);
+  if (damaged) {
+    const changes: Partial<Page> = { stage: 'toRender', processedImagePath: null };
+    await db.write((transaction) => advancePage(transaction, damaged, changes, clock.now()));
+    return;
+  }
+
+  const options = { title: document.title, watermark: false };
+  const bytes = await writePdf(await flattenPages(context, pages), options);
+  const pdfPath = documentFilePath(documentId, newId(), 'pdf');
+  const stored = await files.list(documentFolder(documentId));
+  const replaced = stored.filter((path) => path.endsWith('.pdf'));
+
+  await storeFiles(files, { added: [{ path: pdfPath, bytes }], replaced }, () =>
+    db.write(async (transaction) => {
+      const current = await getDocument(transaction, documentId);
+      if (current?.updatedAt !== document.updatedAt) return false;
+      const ocrState = await ocrStateOf(transaction, documentId);
+      await updateDocument(transaction, documentId, { pdfPath, ocrState });
+      return true;
+    }),
+  );
+}

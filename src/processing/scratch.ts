@@ -1,0 +1,11 @@
+/** The folder of the cache that holds images while they wait for text recognition. */
+export const SCRATCH_FOLDER = 'reading';
+
+/**
+ * Where a rendered page's evenly lit image waits. It is named after the finished image, which is
+ * never changed, so it cannot be taken for that of another crop.
+ */
+export function evenlyLitPath(processedImagePath: string): string {
+  const fileName = processedImagePath.slice(processedImagePath.lastIndexOf('/') + 1);
+  return `${SCRATCH_FOLDER}/${fileName}.jpg`;
+}
