@@ -17,6 +17,8 @@ import { openBrowserSqlite } from './sqlite';
 
 /** The addresses here are links in dev/public, so the preview needs no network. */
 export async function createBrowserServices(): Promise<DevServices> {
+  // In a browser each offscreen surface gets its own WebGL context, whose images no other can draw.
+  Skia.Surface.MakeOffscreen = Skia.Surface.Make;
   await loadLiteRt('/litert/');
   const edgeModel = await compileModel(await fetchBytes('/page-edges.tflite'));
 

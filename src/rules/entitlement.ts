@@ -1,10 +1,10 @@
-import { addDays } from 'date-fns/addDays';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { Subscription } from '@/services/Billing';
 
 /** Google Play names no end date, so each answer from it is good for this long. */
-const LEASE_DAYS = 7;
+const LEASE_MS = millisecondsInWeek;
 
 export const entitlementSchema = z.object({
   isPro: z.boolean().catch(false),
@@ -16,7 +16,7 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export function entitlementFrom(subscription: Subscription | null, now: number): Entitlement {
   if (!subscription) return { isPro: false, inTrial: false, expiresAt: null, lastCheckedAt: now };
-  const expiresAt = subscription.expiresAt ?? addDays(now, LEASE_DAYS).getTime();
+  const expiresAt = subscription.expiresAt ?? now + LEASE_MS;
   return { isPro: true, inTrial: subscription.inTrial, expiresAt, lastCheckedAt: now };
 }
 

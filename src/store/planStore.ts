@@ -69,8 +69,9 @@ export async function createPlanStore(
     },
     async purchase(productId) {
       const outcome = await billing.purchase(productId);
-      if (outcome === 'purchased') await askStore(billing.entitlement);
-      return outcome;
+      if (outcome !== 'purchased') return outcome;
+      await askStore(billing.entitlement);
+      return entitlement.isPro ? 'purchased' : 'pending';
     },
     restore: () => askStore(billing.restore),
   }));

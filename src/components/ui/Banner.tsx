@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { radius, space, useColours } from '@/theme';
 
@@ -12,16 +13,23 @@ interface BannerProps {
   text: string;
   tone?: Tone;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Has a screen reader say it when it appears, as the answer to a tap. */
+  announced?: boolean;
 }
 
 /** A message that stays in the layout for as long as it holds. */
-export function Banner({ icon, text, tone = 'primary', action }: BannerProps) {
+export function Banner({ icon, text, tone = 'primary', action, announced }: BannerProps) {
   const backgroundColor = useColours()[`${tone}Tint`];
+
+  useEffect(() => {
+    if (announced) AccessibilityInfo.announceForAccessibility(text);
+  }, [announced, text]);
+
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <View style={styles.message}>
         <Icon name={icon} size={20} colour={tone} />
-        <Text variant="supporting" aria-live="polite" style={styles.text}>
+        <Text variant="supporting" style={styles.text}>
           {text}
         </Text>
       </View>

@@ -1,4 +1,10 @@
-import { authenticateAsync, hasHardwareAsync, isEnrolledAsync } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  hasHardwareAsync,
+  isEnrolledAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
 
 import type { Biometrics } from '../Biometrics';
 
@@ -9,6 +15,8 @@ export const phoneBiometrics: Biometrics = {
   },
 
   async authenticate(reason) {
+    // Only the owner can remove the passcode. Refusing then would shut them out for good.
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return true;
     // The default security level stays: "strong" with the passcode fallback crashes Android 9 and 10.
     const result = await authenticateAsync({ promptMessage: reason, disableDeviceFallback: false });
     return result.success;

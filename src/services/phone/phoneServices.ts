@@ -6,9 +6,11 @@ import * as SecureStore from 'expo-secure-store';
 
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
 
+import { backupExclusion } from '../../../modules/backup-exclusion';
+import { storeBilling } from '../../../modules/store-billing';
 import { systemClock } from '../Clock';
 import type { Services } from '../Services';
-import { phoneBilling } from './billing';
+import { createPhoneBilling } from './billing';
 import { phoneBiometrics } from './biometrics';
 import { phoneCamera } from './camera';
 import { phoneDisplay } from './display';
@@ -22,7 +24,13 @@ import { openPhoneSqlite } from './sqlite';
 import { createPhoneSyncStore } from './syncStore';
 
 export function createPhoneServices(): Services {
-  const files = createPhoneFiles(new Directory(Paths.document, 'scans'));
+  const scansFolder = new Directory(Paths.document, 'scans');
+  const databaseFolder = new Directory(Paths.document, 'SQLite');
+  // Marked at every launch, because iOS can drop the mark during file operations.
+  void backupExclusion?.excludeFolder(scansFolder.uri);
+  void backupExclusion?.excludeFolder(databaseFolder.uri);
+
+  const files = createPhoneFiles(scansFolder);
   const cache = createPhoneFiles(Paths.cache);
 
   return {
@@ -36,7 +44,7 @@ export function createPhoneServices(): Services {
     cache,
     preferences: AsyncStorage,
     secrets: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
-    billing: phoneBilling,
+    billing: createPhoneBilling(storeBilling),
     syncStore: createPhoneSyncStore({ files, cache, clock: systemClock }),
     sharing: phoneSharing,
     biometrics: phoneBiometrics,

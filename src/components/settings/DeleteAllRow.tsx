@@ -1,0 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+
+import { ChoiceRow, Dialog, DialogButtons, Row, Text } from '@/components/ui';
+import { useApp } from '@/hooks/useApp';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useMessages } from '@/hooks/useMessages';
+import { errorMessage } from '@/rules/errorMessage';
+import { deleteAllData } from '@/store/deleteAllData';
+
+function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onClose(): void }) {
+  const app = useApp();
+  const { notify } = useMessages();
+  const [cloudToo, setCloudToo] = useState(false);
+
+  const deletion = useMutation({
+    mutationFn: () => deleteAllData(app, { cloudToo }),
+    onSuccess() {
+      void Image.clearMemoryCache();
+      onClose();
+      notify('All data was deleted.');
+    },
+  });
+
+  return (
+    <Dialog title="Delete all data?" onClose={onClose}>
+      <Text colour="secondary">
+        Every scan, signature, vault, tag and setting on this device will be erased. This cannot be
+        undone.
+      </Text>
+      {hasCloudCopy && (
+        <ChoiceRow
+          multiple
+          title="Delete the cloud’s copy too"
+          subtitle="Your other devices keep theirs."
+          chosen={cloudToo}
+          onPress={() => setCloudToo(!cloudToo)}
+        />
+      )}
+      {deletion.error && (
+        <Text variant="supporting" colour="danger" role="alert">
+          {errorMessage(deletion.error)}
+        </Text>
+      )}
+      <DialogButtons
+        onCancel={onClose}
+        confirm={{
+          label: 'Delete all',
+          variant: 'danger',
+          onPress: deletion.mutate,
+          busy: deletion.isPending,
+        }}
+      />
+    </Dialog>
+  );
+}
+
+export function DeleteAllRow() {
+  const { syncStatusStore } = useApp();
+  const attempt = useAttempt();
+  const [asking, setAsking] = useState<{ hasCloudCopy: boolean } | null>(null);
+
+  async function ask(): Promise<void> {
+    setAsking({ hasCloudCopy: await syncStatusStore.getState().hasCloudCopy() });
+  }
+
+  return (
+    <>
+      <Row destructive icon="trash-outline" title="Delete all data" onPress={() => attempt(ask)} />
+      {asking && <DeleteAllDialog {...asking} onClose={() => setAsking(null)} />}
+    </>
+  );
+}
