@@ -15,6 +15,8 @@ export interface Database extends Reader {
    * a call on the database itself would wait for ever.
    */
   write<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Like `write`, but tells no listener. For tables that no screen's query or worker watches. */
+  writeQuietly: Database['write'];
   /** Runs several queries with no write between them. */
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** Rewrites the file without its free pages, and empties the write-ahead log. */
@@ -52,6 +54,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   return {
     all: (query, parameters) => mutex.runExclusive(() => connection.all(query, parameters)),
     read: (work) => mutex.runExclusive(() => work(connection)),
+    writeQuietly: (work) => mutex.runExclusive(() => transact(work)),
     async write(work) {
       const result = await mutex.runExclusive(() => transact(work));
       changes.notify();

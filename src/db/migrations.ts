@@ -4,12 +4,14 @@ import { PRESET_VAULTS } from '@/model/vault';
 import type { Transaction } from './Database';
 import { DRAFT_TABLES } from './schema/draft';
 import { LIBRARY_TABLES } from './schema/library';
+import { PROCESSING_TABLES } from './schema/processing';
 import { SEARCH_TABLES } from './schema/search';
 import { SYNC_TABLES } from './schema/sync';
 import { putVault } from './vaults';
 
 async function createFirstSchema(transaction: Transaction): Promise<void> {
-  await transaction.exec(LIBRARY_TABLES + SEARCH_TABLES + DRAFT_TABLES + SYNC_TABLES);
+  const tables = [LIBRARY_TABLES, SEARCH_TABLES, DRAFT_TABLES, PROCESSING_TABLES, SYNC_TABLES];
+  await transaction.exec(tables.join(''));
   for (const vault of PRESET_VAULTS) await putVault(transaction, vault);
 }
 

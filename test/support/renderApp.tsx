@@ -1,4 +1,4 @@
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -23,5 +23,10 @@ export async function tap(name: string | RegExp, role = 'button'): Promise<void>
 }
 
 export async function typeInto(label: string | RegExp, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await waitFor(() => {
+    const input = screen.getAllByLabelText(label).find(({ type }) => type === 'TextInput');
+    if (!input) throw new Error(`No text field is labelled ${label}.`);
+    return input;
+  });
+  fireEvent.changeText(field, text);
 }

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_TEXT_SCALE, radius, space, TOUCH_TARGET, typography, useColours } from '@/theme';
@@ -7,6 +8,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface FieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   /** For a search field, whose icon and placeholder say what it is. Screen readers still hear it. */
   hideLabel?: boolean;
