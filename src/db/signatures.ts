@@ -26,7 +26,7 @@ export async function saveSignature(
   signature: Signature,
   replacedId?: string,
 ): Promise<void> {
-  const saved = await listSignatures(transaction);
+  const saved = (await listSignatures(transaction)).filter(({ id }) => id !== signature.id);
   const replaced = saved.find(({ id }) => id === replacedId);
   if (!replaced && saved.length >= MAX_SIGNATURES) {
     throw new UserError(`You can keep ${MAX_SIGNATURES} signatures. Choose one to replace.`);

@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { drawAnnotations } from '@/imaging/annotations/drawAnnotations';
+import { drawAnnotation } from '@/imaging/annotations/drawAnnotation';
 import { withTypedWords, type Drawing } from '@/imaging/annotations/typedText';
 import { disposing } from '@/imaging/disposing';
 import { decodeImage, encodeJpeg, paintImage, type EncodedImage } from '@/imaging/images';
@@ -28,22 +28,26 @@ export function flattenPage(drawing: Drawing, page: PdfPage, marks: Marks): PdfP
   };
 }
 
-function paintedImage(drawing: Drawing, image: EncodedImage, marks: Marks): EncodedImage {
-  const { skia } = drawing;
-  const isBlack = ({ color }: Annotation) => {
+/** A black and white page stays one bit a pixel, unless a mark brings colour to it. */
+export function areAllBlack(skia: SkiaApi, annotations: Annotation[]): boolean {
+  return annotations.every(({ color }) => {
     const [red, green, blue] = skia.Color(color);
     return red + green + blue === 0;
-  };
-  const staysOneBit = image.format === 'png' && marks.annotations.every(isBlack);
+  });
+}
+
+function paintedImage(drawing: Drawing, image: EncodedImage, marks: Marks): EncodedImage {
+  const { skia } = drawing;
+  const isOneBit = image.format === 'png' && areAllBlack(skia, marks.annotations);
 
   return disposing((own) => {
     const painted = paintImage(skia, image, (canvas) => {
       canvas.drawImage(own(decodeImage(skia, image.bytes)), 0, 0);
-      drawAnnotations(drawing, canvas, marks.annotations, image);
+      for (const mark of marks.annotations) drawAnnotation(drawing, canvas, mark, image);
       for (const mask of marks.masks) drawMask(skia, canvas, mask, image);
     });
     own(painted);
-    return staysOneBit ? encodeOneBitPng(painted) : encodeJpeg(painted, JPEG_QUALITY);
+    return isOneBit ? encodeOneBitPng(painted) : encodeJpeg(painted, JPEG_QUALITY);
   });
 }
 

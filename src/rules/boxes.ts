@@ -1,5 +1,7 @@
 import type { Box, Point, Size } from '@/model/geometry';
 
+export const WHOLE_PAGE: Box = { x: 0, y: 0, w: 1, h: 1 };
+
 export function boxAround(points: Point[]): Box {
   'worklet';
   const xs = points.map(({ x }) => x);

@@ -12,6 +12,13 @@ export function pointsOf(stroke: number[]): Point[] {
   return points;
 }
 
+/** The box that a drag spans, from where it began to where it ended. */
+export function boxBetweenEnds(stroke: number[]): Box {
+  'worklet';
+  if (stroke.length === 0) return { x: 0, y: 0, w: 0, h: 0 };
+  return boxAround(pointsOf([...stroke.slice(0, 2), ...stroke.slice(-2)]));
+}
+
 /** Moves and stretches a stroke in the way that takes one box to the other. */
 export function refitStroke(stroke: number[], from: Box, to: Box): number[] {
   return pointsOf(stroke).flatMap(({ x, y }) => [

@@ -1,24 +1,30 @@
 import { createPicture, Picture } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 
-import { drawAnnotations } from '@/imaging/annotations/drawAnnotations';
+import { drawAnnotation } from '@/imaging/annotations/drawAnnotation';
 import type { Drawing } from '@/imaging/annotations/typedText';
 import type { Annotation } from '@/model/annotation';
 import type { Size } from '@/model/geometry';
 
-interface MarksProps {
+interface CanvasProps {
   /** Handed in, because the app's contexts do not reach inside a Skia canvas. */
   drawing: Drawing;
-  annotations: Annotation[];
   size: Size;
 }
 
-/** Annotations as a child of a Skia canvas. */
-export function Marks({ drawing, annotations, size: { width, height } }: MarksProps) {
+/** An annotation as a child of a Skia canvas. It is recorded once, however many others change. */
+export function Mark({
+  drawing,
+  mark,
+  size: { width, height },
+}: CanvasProps & { mark: Annotation }) {
   const picture = useMemo(
-    () =>
-      createPicture((canvas) => drawAnnotations(drawing, canvas, annotations, { width, height })),
-    [drawing, annotations, width, height],
+    () => createPicture((canvas) => drawAnnotation(drawing, canvas, mark, { width, height })),
+    [drawing, mark, width, height],
   );
   return <Picture picture={picture} />;
+}
+
+export function Marks({ annotations, ...canvas }: CanvasProps & { annotations: Annotation[] }) {
+  return annotations.map((mark) => <Mark key={mark.id} mark={mark} {...canvas} />);
 }

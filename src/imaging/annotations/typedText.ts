@@ -11,7 +11,7 @@ import { TextAlign, TextDirection } from '../skia';
 
 export type Drawing = Pick<Services, 'skia' | 'skiaFonts'>;
 
-type TypedText = Pick<Annotation, 'text' | 'color' | 'strokeWidth'>;
+export type TypedText = Pick<Annotation, 'text' | 'color' | 'strokeWidth'>;
 
 /** Text is set on a page this wide and then scaled, so its lines break alike at every size. */
 const LAYOUT_WIDTH = 2000;

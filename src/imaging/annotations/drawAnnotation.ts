@@ -37,15 +37,13 @@ function drawStrokes(skia: SkiaApi, canvas: SkCanvas, mark: Annotation, size: Si
   });
 }
 
-/** Draws marks over a page of this size. The screens and the export both call it, so they match. */
-export function drawAnnotations(
+/** Draws a mark over a page of this size. The screens and the export both call it, so they match. */
+export function drawAnnotation(
   drawing: Drawing,
   canvas: SkCanvas,
-  annotations: Annotation[],
+  mark: Annotation,
   size: Size,
 ): void {
-  for (const mark of annotations) {
-    if (mark.kind === 'text') drawText(drawing, canvas, mark, size);
-    else drawStrokes(drawing.skia, canvas, mark, size);
-  }
+  if (mark.kind === 'text') drawText(drawing, canvas, mark, size);
+  else drawStrokes(drawing.skia, canvas, mark, size);
 }

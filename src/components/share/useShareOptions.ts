@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+
+import { findObstacle } from '@/export/obstacles';
+import { findRegions, maskedTitle } from '@/export/planMasks';
+import type { Shareable } from '@/export/shareable';
+import { useApp } from '@/hooks/useApp';
+import { usePlan } from '@/hooks/usePlan';
+import type { Box } from '@/model/geometry';
+import type { MaskRegion } from '@/model/mask';
+import {
+  applyMasking,
+  UNCHANGED_MASKING,
+  withRegionDrawn,
+  withRegionToggled,
+} from '@/rules/masks/masking';
+import { parsePageRange } from '@/rules/pageRange';
+
+export type ShareOptions = ReturnType<typeof useShareOptions>;
+
+/** What the user has chosen on the Share screen, and what follows from it. */
+export function useShareOptions(shareable: Shareable) {
+  const { services } = useApp();
+  const plan = usePlan();
+  const [pageRange, setPageRange] = useState('');
+  const [smaller, setSmaller] = useState(false);
+  const [maskChoice, setMasked] = useState<boolean | null>(null);
+  const [masking, setMasking] = useState(UNCHANGED_MASKING);
+
+  // Stored rather than derived, so that a lapse of Pro cannot switch the masks off unseen.
+  if (maskChoice === null && shareable.holdsId && plan.autoMask) setMasked(true);
+  const masked = maskChoice === true;
+
+  const found = useMemo(
+    () => (masked ? findRegions(services, shareable.pages) : []),
+    [masked, services, shareable.pages],
+  );
+  const regions = useMemo(() => applyMasking(masking, found), [masking, found]);
+  const title = useMemo(
+    () => (masked ? maskedTitle(services, shareable, regions) : shareable.title),
+    [masked, services, shareable, regions],
+  );
+
+  const { pageNumbers, problem } = parsePageRange(pageRange, shareable.pages.length);
+  const pages = pageNumbers.map((number) => shareable.pages[number - 1]);
+
+  return {
+    request: { pageRange, smaller, masking: masked ? masking : null },
+    title,
+    pages,
+    regions,
+    rangeProblem: problem,
+    obstacle: problem ? null : findObstacle(pages, { masked }),
+    setPageRange,
+    setSmaller,
+    setMasked,
+    toggleRegion: (region: MaskRegion) => setMasking((now) => withRegionToggled(now, region)),
+    drawRegion: (pageId: string, box: Box) =>
+      setMasking((now) => withRegionDrawn(now, pageId, box)),
+  };
+}

@@ -1,0 +1,73 @@
+import {
+  Canvas,
+  FilterMode,
+  Group,
+  Image,
+  MipmapMode,
+  Rect,
+  useImage,
+} from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { useApp } from '@/hooks/useApp';
+import type { Page } from '@/model/page';
+import { useColours } from '@/theme';
+
+import type { PageView } from './usePageView';
+
+interface PageStageProps extends Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  label: string;
+  page: Page;
+  view: PageView;
+  /** Skia elements, drawn over the page in its own pixels. */
+  children: ReactNode;
+  /** Skia elements, drawn over everything in the stage's points, so zoom does not enlarge them. */
+  overlay?: ReactNode;
+}
+
+const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+
+/** A page on black. Give it the page's id as its key, so the last page's image never lingers. */
+export function PageStage({ label, page, view, children, overlay, ...access }: PageStageProps) {
+  const { files } = useApp().services;
+  const colours = useColours();
+  const image = useImage(page.processedImagePath && files.uri(page.processedImagePath));
+  const sheet = { x: 0, y: 0, width: page.width, height: page.height };
+
+  const { frame, onLayout } = view;
+  const pageWidth = page.width;
+  const transform = useDerivedValue(() => {
+    const { x, y, width } = frame.get();
+    return [{ translateX: x }, { translateY: y }, { scale: width / pageWidth }];
+  });
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      collapsable={false}
+      onLayout={onLayout}
+      style={[styles.stage, { backgroundColor: colours.stage }]}
+      {...access}
+    >
+      <Canvas style={styles.canvas}>
+        <Group transform={transform}>
+          <Group clip={sheet}>
+            <Rect rect={sheet} color={colours.paper} />
+            <Image image={image} rect={sheet} fit="fill" sampling={SMOOTH} />
+            {children}
+          </Group>
+        </Group>
+        {overlay}
+      </Canvas>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  canvas: { position: 'absolute', width: '100%', height: '100%' },
+});
