@@ -45,7 +45,7 @@ export async function openDraftKeeper(
 
   async function store(draft: Draft): Promise<void> {
     const before = filesOfDraft(current);
-    await db.write((transaction) => putDraft(transaction, draft));
+    await db.writeQuietly((transaction) => putDraft(transaction, draft));
     show(draft);
     await removeUnused(before, filesOfDraft(draft));
   }

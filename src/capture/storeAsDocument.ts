@@ -3,6 +3,7 @@ import { intlFormat } from 'date-fns/intlFormat';
 import { replaceAnnotations } from '@/db/annotations';
 import type { Transaction } from '@/db/Database';
 import { editDocument, putDocument } from '@/db/documents';
+import { ocrStateOf } from '@/db/pageQueue';
 import { listPages, replacePages } from '@/db/pages';
 import { addUnchargedScan } from '@/db/unchargedScans';
 import { listVaults } from '@/db/vaults';
@@ -87,7 +88,7 @@ async function storeEdits(transaction: Transaction, draft: Draft, { clock }: Sur
   }
   await editDocument(transaction, draft.documentId, clock.now(), {
     pdfPath: null,
-    ocrState: 'pending',
+    ocrState: await ocrStateOf(transaction, draft.documentId),
   });
 }
 

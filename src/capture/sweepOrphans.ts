@@ -26,5 +26,5 @@ export async function sweepOrphans(db: Database, files: Files, draft: Draft | nu
   const documentIds = await listFoldersToSweep(db, FOLDERS_PER_LAUNCH);
   if (draft) documentIds.push(draft.documentId);
   for (const documentId of documentIds) await sweepFolder(documentId);
-  await db.write((transaction) => markFoldersSwept(transaction, documentIds));
+  await db.writeQuietly((transaction) => markFoldersSwept(transaction, documentIds));
 }

@@ -133,6 +133,6 @@ export async function createScanStore(
 async function chargeSavedScans({ db, planStore }: Core): Promise<void> {
   for (const scanId of await listUnchargedScans(db)) {
     await planStore.getState().chargeScan(scanId);
-    await db.write((transaction) => deleteUnchargedScan(transaction, scanId));
+    await db.writeQuietly((transaction) => deleteUnchargedScan(transaction, scanId));
   }
 }

@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Icon, LargeHeader, ProgressBar, Screen, Text } from '@/components/ui';
+import { countOf } from '@/rules/plural';
+import { contentColumn, space } from '@/theme';
+
+import type { Saving } from './useSave';
+import { showDocument, useSaveProgress, type PageProgress } from './useSaveProgress';
+
+const STEPS: Record<PageProgress, { text: string; share: number }> = {
+  findingEdges: { text: 'Finding edges', share: 0 },
+  waiting: { text: 'Waiting', share: 0.25 },
+  cleaning: { text: 'Cleaning up', share: 0.6 },
+  ready: { text: 'Ready', share: 1 },
+  failed: { text: 'Failed', share: 0 },
+};
+
+function PageRow({ number, progress }: { number: number; progress: PageProgress }) {
+  const { text, share } = STEPS[progress];
+  return (
+    <View style={styles.row}>
+      <View style={styles.labels}>
+        <Text variant="rowTitle" style={styles.name}>
+          Page {number}
+        </Text>
+        {progress === 'ready' && <Icon name="checkmark-circle" size={18} colour="success" />}
+        <Text variant="supporting" colour={progress === 'failed' ? 'danger' : 'muted'}>
+          {text}
+        </Text>
+      </View>
+      <ProgressBar label={`Page ${number}`} progress={share} />
+    </View>
+  );
+}
+
+/** It shows nothing of the pages themselves, so it may stay up while their vault locks. */
+export function SaveProgress({ saving }: { saving: Saving }) {
+  const pages = useSaveProgress(saving);
+  const readyCount = pages.filter((progress) => progress === 'ready').length;
+  // The work pauses when the screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  return (
+    <Screen>
+      <LargeHeader title="Saving" />
+      <View style={styles.body}>
+        <Text colour="secondary" inBar style={styles.summary}>
+          {readyCount} of {countOf(pages.length, 'page')} ready
+        </Text>
+        <FlashList
+          data={pages}
+          renderItem={({ item, index }) => <PageRow number={index + 1} progress={item} />}
+        />
+        <Button
+          label="Continue without waiting"
+          variant="surface"
+          disabled={!saving.isStored}
+          onPress={() => showDocument(saving.draft)}
+          style={styles.button}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { ...contentColumn, flex: 1 },
+  summary: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  row: { gap: space.sm, paddingVertical: space.md, paddingHorizontal: space.lg },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  name: { flexGrow: 1 },
+  button: { margin: space.lg },
+});

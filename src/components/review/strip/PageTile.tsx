@@ -1,0 +1,103 @@
+import { memo } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import type { PageFlag } from '@/capture/pageFlags';
+import { Icon, Tappable, Text } from '@/components/ui';
+import type { DraftPage } from '@/model/draft';
+import { opacity, radius, space, useColours } from '@/theme';
+
+import { FLAG_TEXTS } from '../FlagBanner';
+import { PageThumbnail } from '../PageThumbnail';
+import { SLOT_WIDTH, slotDuringDrag, TILE } from './stripLayout';
+
+const BORDER = 2;
+const PICTURE = { width: TILE.width - 2 * BORDER, height: TILE.height - 2 * BORDER };
+const SLIDE = { duration: 150 };
+
+const MOVES = [
+  { name: 'earlier', label: 'Move earlier', places: -1 },
+  { name: 'later', label: 'Move later', places: 1 },
+];
+
+interface PageTileProps {
+  page: DraftPage;
+  index: number;
+  flag: PageFlag | null;
+  isInView: boolean;
+  /** The page that is being dragged, or -1, and the slot that it hovers over. */
+  liftedIndex: number;
+  toIndex: SharedValue<number>;
+  onShow(index: number): void;
+  onMove(pageId: string, toIndex: number): void;
+}
+
+export const PageTile = memo(function PageTile(props: PageTileProps) {
+  const { page, index, flag, isInView, liftedIndex, toIndex, onShow, onMove } = props;
+  const colours = useColours();
+
+  // The slot is animated, not the offset, so nothing jumps when the new order arrives.
+  const slot = useDerivedValue(() =>
+    withTiming(liftedIndex < 0 ? index : slotDuringDrag(index, liftedIndex, toIndex.get()), SLIDE),
+  );
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: (slot.get() - index) * SLOT_WIDTH }],
+  }));
+
+  function move({ nativeEvent }: AccessibilityActionEvent): void {
+    const chosen = MOVES.find(({ name }) => name === nativeEvent.actionName);
+    if (chosen) onMove(page.id, index + chosen.places);
+  }
+
+  return (
+    <Animated.View style={[styles.slot, slide, index === liftedIndex && styles.lifted]}>
+      <Tappable
+        label={flag ? `Page ${index + 1}. ${FLAG_TEXTS[flag]}` : `Page ${index + 1}`}
+        aria-selected={isInView}
+        accessibilityActions={MOVES.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={move}
+        onPress={() => onShow(index)}
+        style={[
+          styles.tile,
+          {
+            backgroundColor: colours.inset,
+            borderColor: colours[isInView ? 'primary' : 'divider'],
+          },
+        ]}
+      >
+        <PageThumbnail page={page} size={PICTURE} />
+        <View
+          style={[styles.number, { backgroundColor: colours[isInView ? 'primary' : 'stageTile'] }]}
+        >
+          <Text variant="badge" colour={isInView ? 'onPrimary' : 'onStage'} inBar>
+            {index + 1}
+          </Text>
+        </View>
+        {flag && (
+          <View style={[styles.flag, { backgroundColor: colours.outlineSeeking }]}>
+            <Icon name="warning" size={14} colour="ink" />
+          </View>
+        )}
+      </Tappable>
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  slot: { width: SLOT_WIDTH },
+  lifted: { opacity: opacity.disabled },
+  tile: { ...TILE, overflow: 'hidden', borderWidth: BORDER, borderRadius: radius.thumbnail },
+  number: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    paddingHorizontal: 5,
+    borderTopRightRadius: space.xs,
+  },
+  flag: { position: 'absolute', top: 0, right: 0, padding: 2, borderBottomLeftRadius: space.xs },
+});

@@ -1,0 +1,34 @@
+import { space } from '@/theme/sizes';
+
+export const TILE = { width: 56, height: 72 };
+/** From one tile's left edge to the next one's. */
+export const SLOT_WIDTH = TILE.width + space.sm;
+export const STRIP_MARGIN = space.lg;
+
+/** A dragged page scrolls the strip within this distance of either end, faster the nearer it is. */
+const SCROLL_ZONE = 64;
+const TOP_POINTS_PER_MS = 0.9;
+
+// These run on the UI thread during a drag.
+
+/** The slot under `x`, which is measured from the start of the strip's content. */
+export function slotAt(x: number): number {
+  'worklet';
+  return Math.floor((x - STRIP_MARGIN) / SLOT_WIDTH);
+}
+
+/** Where the page at `index` is shown while the one at `from` hovers over `to`. */
+export function slotDuringDrag(index: number, from: number, to: number): number {
+  'worklet';
+  if (index === from) return to;
+  if (from < index && index <= to) return index - 1;
+  if (to <= index && index < from) return index + 1;
+  return index;
+}
+
+/** In points a millisecond, and negative towards the start. */
+export function edgeScrollSpeed(fingerX: number, stripWidth: number): number {
+  'worklet';
+  const depth = (distance: number) => Math.min(1, Math.max(0, 1 - distance / SCROLL_ZONE));
+  return TOP_POINTS_PER_MS * (depth(stripWidth - fingerX) - depth(fingerX));
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { useApp } from '@/hooks/useApp';
+import { useAttempt } from '@/hooks/useAttempt';
+import type { Draft } from '@/model/draft';
+
+export interface Saving {
+  /** As it was when Save was tapped. */
+  draft: Draft;
+  isStored: boolean;
+}
+
+/** `saving` is null until Save is tapped, and again if it fails, which leaves the draft as it was. */
+export function useSave() {
+  const { scanStore } = useApp();
+  const attempt = useAttempt();
+  const [saving, setSaving] = useState<Saving | null>(null);
+
+  async function save(draft: Draft): Promise<void> {
+    setSaving({ draft, isStored: false });
+    const isStored = await attempt(scanStore.getState().save);
+    setSaving(isStored ? { draft, isStored } : null);
+  }
+
+  return { saving, save };
+}
