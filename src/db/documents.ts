@@ -1,4 +1,5 @@
 import type { ScanDocument } from '@/model/document';
+import { foldText } from '@/rules/foldText';
 
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
@@ -28,7 +29,7 @@ export async function putDocument(
   transaction: Transaction,
   { tagIds, ...columns }: DocumentRecord,
 ): Promise<void> {
-  await putRow(transaction, 'documents', columns);
+  await putRow(transaction, 'documents', { ...columns, foldedTitle: foldText(columns.title) });
   await transaction.run('DELETE FROM documentTags WHERE documentId = ?', [columns.id]);
   await transaction.run(
     `INSERT INTO documentTags (documentId, tagId)

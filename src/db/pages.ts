@@ -2,6 +2,7 @@ import type { Page } from '@/model/page';
 
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
+import { indexPage } from './searchIndex';
 
 type PageRow = Omit<Page, 'corners' | 'ocrBlocks'> & { corners: string; ocrBlocks: string };
 
@@ -14,19 +15,34 @@ function fromRow(row: PageRow): Page {
   return { ...row, corners: JSON.parse(row.corners), ocrBlocks: JSON.parse(row.ocrBlocks) };
 }
 
-function putPage(transaction: Transaction, page: Page, position: number): Promise<void> {
-  return putRow(transaction, 'pages', {
+async function putPage(transaction: Transaction, page: Page, position: number): Promise<void> {
+  await putRow(transaction, 'pages', {
     ...page,
     position,
     corners: JSON.stringify(page.corners),
     ocrBlocks: JSON.stringify(page.ocrBlocks),
   });
+  await indexPage(transaction, page);
 }
 
 export async function listPages(reader: Reader, documentId: string): Promise<Page[]> {
   const query = `${SELECT_PAGES} WHERE documentId = ? ORDER BY position`;
   const rows = await reader.all<PageRow>(query, [documentId]);
   return rows.map(fromRow);
+}
+
+/** What it takes to show a page. The word boxes, which are most of a row, stay behind. */
+export type ShownPage = Pick<
+  Page,
+  'id' | 'processedImagePath' | 'thumbnailPath' | 'stage' | 'width' | 'height' | 'ocrText'
+>;
+
+export function listShownPages(reader: Reader, documentId: string): Promise<ShownPage[]> {
+  return reader.all<ShownPage>(
+    `SELECT id, processedImagePath, thumbnailPath, stage, width, height, ocrText
+     FROM pages WHERE documentId = ? ORDER BY position`,
+    [documentId],
+  );
 }
 
 export async function getPage(reader: Reader, id: string): Promise<Page | null> {

@@ -10,6 +10,12 @@ export async function listVaults(reader: Reader): Promise<Vault[]> {
   return rows.map((row) => ({ ...row, preset: row.preset === 1, locked: row.locked === 1 }));
 }
 
+/** Hidden documents too. */
+export async function listDocumentIdsInVault(reader: Reader, id: string): Promise<string[]> {
+  const rows = await reader.all<{ id: string }>('SELECT id FROM documents WHERE vaultId = ?', [id]);
+  return rows.map((row) => row.id);
+}
+
 export function putVault(transaction: Transaction, vault: Vault): Promise<void> {
   const row = { ...vault, preset: Number(vault.preset), locked: Number(vault.locked) };
   return putRow(transaction, 'vaults', row);

@@ -1,17 +1,22 @@
-/** Columns are named as in src/model. Lists and boxes are stored as JSON. */
+/**
+ * Columns are named as in src/model. Lists and boxes are stored as JSON. The folded columns are for
+ * searching and sorting, and `countdownFrom` is explained in src/rules/trash.ts.
+ */
 export const LIBRARY_TABLES = `
   CREATE TABLE vaults (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL PRIMARY KEY,
     name TEXT NOT NULL,
     icon TEXT NOT NULL,
     preset INTEGER NOT NULL,
     locked INTEGER NOT NULL,
     sortOrder INTEGER NOT NULL
   );
+  CREATE UNIQUE INDEX vaultsInOrder ON vaults (sortOrder, id);
 
   CREATE TABLE tags (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
+    foldedName TEXT NOT NULL,
     color TEXT NOT NULL
   );
 
@@ -24,6 +29,7 @@ export const LIBRARY_TABLES = `
   CREATE TABLE documents (
     id TEXT PRIMARY KEY,
     title TEXT NOT NULL,
+    foldedTitle TEXT NOT NULL,
     vaultId TEXT NOT NULL REFERENCES vaults,
     filedBy TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
@@ -31,14 +37,19 @@ export const LIBRARY_TABLES = `
     pdfPath TEXT,
     ocrState TEXT NOT NULL,
     syncState TEXT NOT NULL,
-    deletedAt INTEGER
+    deletedAt INTEGER,
+    countdownFrom INTEGER
   );
+  CREATE INDEX documentsByDate ON documents (createdAt);
+  CREATE INDEX documentsByVault ON documents (vaultId, deletedAt, createdAt);
+  CREATE INDEX documentsInTrash ON documents (deletedAt) WHERE deletedAt IS NOT NULL;
 
   CREATE TABLE documentTags (
     documentId TEXT NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
     tagId TEXT NOT NULL REFERENCES tags ON DELETE CASCADE,
     PRIMARY KEY (documentId, tagId)
   );
+  CREATE INDEX documentsByTag ON documentTags (tagId);
 
   CREATE TABLE pages (
     id TEXT PRIMARY KEY,

@@ -1,0 +1,21 @@
+import type { Page } from '@/model/page';
+import { foldText } from '@/rules/foldText';
+
+import type { Transaction } from './Database';
+
+/** Makes the last two characters of a page begin a trigram too, so short queries find them. */
+const PADDING = '  ';
+
+/** Brings the index up to date with a page. It is left alone if the text has not changed. */
+export async function indexPage(transaction: Transaction, page: Page): Promise<void> {
+  const row = [page.id, page.documentId, foldText(page.ocrText) + PADDING];
+  await transaction.run(
+    'DELETE FROM searchTexts WHERE pageId = ? AND (documentId, text) <> (?, ?)',
+    row,
+  );
+  if (page.ocrText === '') return;
+  await transaction.run(
+    'INSERT INTO searchTexts (pageId, documentId, text) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+    row,
+  );
+}
