@@ -1,0 +1,87 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList } from 'react-native-gesture-handler';
+
+import type { ShownPage } from '@/db/pages';
+import type { Size } from '@/model/geometry';
+import { useColours } from '@/theme';
+
+import { PageView } from './PageView';
+
+/** The page in view and one on each side. A full-size image takes tens of megabytes. */
+const PAGES_HELD = 3;
+
+interface PagerProps {
+  pages: ShownPage[];
+  index: number;
+  onIndexChange(index: number): void;
+}
+
+function PagerList({ pages, index, onIndexChange, frame }: PagerProps & { frame: Size }) {
+  const list = useRef<FlatList<ShownPage>>(null);
+  const scrolledIndex = useRef(index);
+  const [firstIndex] = useState(index);
+
+  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+  if (zoomedIndex !== null && zoomedIndex !== index) setZoomedIndex(null);
+
+  useEffect(() => {
+    // Follows a tap on a thumbnail, but leaves a swipe to finish by itself.
+    if (index !== scrolledIndex.current) list.current?.scrollToIndex({ index, animated: false });
+    scrolledIndex.current = index;
+  }, [index]);
+
+  function followScroll(offset: number): void {
+    const nearest = Math.round(offset / frame.width);
+    if (nearest === scrolledIndex.current || !pages[nearest]) return;
+    scrolledIndex.current = nearest;
+    onIndexChange(nearest);
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      data={pages}
+      keyExtractor={(page) => page.id}
+      horizontal
+      pagingEnabled
+      showsHorizontalScrollIndicator={false}
+      scrollEnabled={zoomedIndex === null}
+      initialScrollIndex={firstIndex}
+      initialNumToRender={1}
+      windowSize={PAGES_HELD}
+      getItemLayout={(_, at) => ({ index: at, length: frame.width, offset: at * frame.width })}
+      onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.x)}
+      renderItem={({ item, index: at }) => (
+        <PageView
+          page={item}
+          number={at + 1}
+          frame={frame}
+          isZoomed={at === zoomedIndex}
+          onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? at : null)}
+        />
+      )}
+    />
+  );
+}
+
+export function Pager(props: PagerProps) {
+  const { stage } = useColours();
+  const { width, height } = useWindowDimensions();
+  const [frame, setFrame] = useState<Size>({ width, height });
+
+  return (
+    <View
+      style={[styles.stage, { backgroundColor: stage }]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A concealed screen has no size, and must keep its place in the pages.
+        if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
+      }}
+    >
+      {/* A tablet that is turned starts a new list at the same page. */}
+      <PagerList key={frame.width} frame={frame} {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });

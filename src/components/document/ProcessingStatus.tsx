@@ -1,0 +1,52 @@
+import { ListRow } from '@/components/library/ListCard';
+import { Banner, ProgressBar, Text } from '@/components/ui';
+import type { ShownPage } from '@/db/pages';
+import { useApp } from '@/hooks/useApp';
+import { useAttempt } from '@/hooks/useAttempt';
+import type { PageStage } from '@/model/page';
+import { countOf } from '@/rules/plural';
+
+/** How far the page queue has come with a document, or what it failed at. Nothing once all is done. */
+export function ProcessingStatus({
+  documentId,
+  pages,
+}: {
+  documentId: string;
+  pages: ShownPage[];
+}) {
+  const { retry } = useApp().processingStore.getState();
+  const attempt = useAttempt();
+  const countAt = (stage: PageStage) => pages.filter((page) => page.stage === stage).length;
+
+  const waiting = countAt('toRender') + countAt('toRead');
+  if (waiting > 0) {
+    const finished = pages.length - waiting;
+    return (
+      <ListRow>
+        <Text variant="caption" colour="secondary" inBar>
+          Recognising text: {finished} of {countOf(pages.length, 'page')} done
+        </Text>
+        <ProgressBar label="Recognising text" progress={finished / pages.length} />
+      </ListRow>
+    );
+  }
+
+  const unprepared = countAt('renderFailed');
+  const unread = countAt('readFailed');
+  if (unprepared + unread === 0) return null;
+
+  const text =
+    unprepared > 0
+      ? `${countOf(unprepared, 'page')} could not be prepared.`
+      : `Text recognition failed on ${countOf(unread, 'page')}.`;
+  return (
+    <ListRow>
+      <Banner
+        icon="alert-circle-outline"
+        tone="warning"
+        text={text}
+        action={{ label: 'Retry', onPress: () => attempt(() => retry(documentId)) }}
+      />
+    </ListRow>
+  );
+}

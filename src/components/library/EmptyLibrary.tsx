@@ -1,0 +1,25 @@
+import { Button, EmptyState } from '@/components/ui';
+import { useStartScan } from '@/hooks/useStartScan';
+
+interface EmptyLibraryProps {
+  isVault: boolean;
+  hasOlderDocuments: boolean;
+}
+
+export function EmptyLibrary({ isVault, hasOlderDocuments }: EmptyLibraryProps) {
+  const startScan = useStartScan();
+  const title = isVault ? 'Nothing in this vault' : 'No scans yet';
+  const message = isVault
+    ? 'Scan while it is open, or move a document here.'
+    : 'Point the camera at paper and get a searchable PDF that stays on this phone.';
+
+  return (
+    <EmptyState
+      icon="document-text-outline"
+      title={hasOlderDocuments ? 'No recent scans' : title}
+      message={message}
+    >
+      <Button label="Scan a document" icon="scan" onPress={startScan} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui';
+import { useNewVault } from '@/components/vaults/useNewVault';
+import { iconOf } from '@/components/vaults/vaultIcons';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useLibraryActions, useVaults } from '@/hooks/useLibrary';
+import { useVisibility } from '@/hooks/useVisibility';
+import type { Vault } from '@/model/vault';
+import { contentColumn, space } from '@/theme';
+
+/** How much of the chips before the chosen one stays in view. */
+const LEAD_IN = 80;
+
+export function VaultChips({ openVaultId }: { openVaultId: string | null }) {
+  const vaults = useVaults();
+  const { readableVaultIds } = useVisibility();
+  const { openVault } = useLibraryActions();
+  const attempt = useAttempt();
+  const newVault = useNewVault();
+
+  // A vault can also be opened from the Vaults tab, while its chip is off the screen.
+  const scroller = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<string, number>>>({});
+  const openOffset = openVaultId === null ? 0 : (offsets[openVaultId] ?? 0);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, openOffset - LEAD_IN) });
+  }, [openOffset]);
+
+  function renderChip(vault: Vault) {
+    const isReadable = readableVaultIds.includes(vault.id);
+    return (
+      <View
+        key={vault.id}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setOffsets((known) => ({ ...known, [vault.id]: layout.x }))
+        }
+      >
+        <Chip
+          label={vault.name}
+          spokenLabel={isReadable ? vault.name : `${vault.name}, locked`}
+          icon={isReadable ? iconOf(vault) : 'lock-closed'}
+          selected={vault.id === openVaultId}
+          onPress={() => attempt(() => openVault(vault.id))}
+          onLongPress={() => router.navigate(`/vault/${vault.id}`)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={contentColumn}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip label="All" selected={openVaultId === null} onPress={() => openVault(null)} />
+        {vaults.map(renderChip)}
+        <Chip label="New vault" icon="add" {...newVault} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+});
