@@ -1,40 +1,65 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { FULL_FRAME, shrinkToFit, type Corners } from '@/model/geometry';
+import { FULL_FRAME, shrinkToFit, type Corners, type Point } from '@/model/geometry';
 import type { ModelRunner } from '@/services/ModelRunner';
 
 import { disposingAsync } from '../disposing';
 import type { GreyImage } from '../GreyImage';
 import { resizeImage, sizeOf } from '../images';
-import { areaOf, homographyOnto, mapCorners, project } from '../perspective';
+import { areaOf, isConvex, isInFrame, mapCorners } from '../perspective';
 import type { SkiaApi } from '../skia';
+import { fitToPhoto } from './fitToPhoto';
 import { fromTopLeft } from './fromTopLeft';
-import { inputFromFrame, inputFromPhoto } from './modelInput';
-import { readPage } from './readPage';
+import { isScreenshotOrScan } from './isScreenshotOrScan';
+import { inputFromFrame } from './modelInput';
+import { openUnseenSides } from './openUnseenSides';
+import { CLEAR_EDGE, readPage, type PageGuess } from './readPage';
+import { searchPhoto } from './searchPhoto';
 
 const WORKING_LONG_SIDE = 1024;
-const SMALL_PAGE_AREA = 0.4;
-const CLOSER_MARGIN = 0.15;
+/** Below this clarity the model sees no edge at all. */
+const FAINTEST_EDGE = 0.25;
+/** The print on a sheet that fills the photo covers at least this share of it. */
+const MIN_PRINTED_AREA = 0.25;
+/** How far off the photo a corner is merely on its border, and how far it can be believed. */
+const OVERHANG = { negligible: 0.005, greatest: 0.5 };
 
 export async function findPageInFrame(
   model: ModelRunner,
   frame: GreyImage,
 ): Promise<Corners | null> {
-  const corners = readPage(await model.run(inputFromFrame(frame)));
-  return corners && fromTopLeft(corners, frame);
+  const guess = readPage(await model.run(inputFromFrame(frame)));
+  return guess?.isSure ? fromTopLeft(guess.corners, frame) : null;
 }
 
-function boxAround(corners: Corners): Corners {
-  const span = (values: number[]) => {
-    const [low, high] = [Math.min(...values), Math.max(...values)];
-    const margin = CLOSER_MARGIN * (high - low);
-    return [Math.max(0, low - margin), Math.min(1, high + margin)];
-  };
-  const across = span(corners.map(({ x }) => x));
-  const down = span(corners.map(({ y }) => y));
-  return mapCorners(FULL_FRAME, ({ x, y }) => ({ x: across[x], y: down[y] }));
+function isAllPaper({ corners, clarity }: PageGuess): boolean {
+  const mayBeJustThePrint = areaOf(corners) >= MIN_PRINTED_AREA;
+  return Math.max(...clarity) < (mayBeJustThePrint ? CLEAR_EDGE : FAINTEST_EDGE);
 }
 
+function withoutNegligibleOverhang(corner: Point): Point {
+  const clamp = (value: number) => Math.min(1, Math.max(0, value));
+  const isNegligible = isInFrame(corner, -OVERHANG.negligible);
+  return isNegligible ? { x: clamp(corner.x), y: clamp(corner.y) } : corner;
+}
+
+function chooseCrop(skia: SkiaApi, photo: SkImage, guess: PageGuess): Corners | null {
+  if (isAllPaper(guess)) return FULL_FRAME;
+  const fitted = fitToPhoto(skia, photo, guess.corners);
+  if (isScreenshotOrScan(skia, photo, fitted)) return FULL_FRAME;
+
+  const isSeen = guess.clarity.map((side) => side >= FAINTEST_EDGE);
+  const opened = openUnseenSides(fitted, isSeen, sizeOf(photo));
+  const corners = mapCorners(opened, withoutNegligibleOverhang);
+  const isBelievable =
+    isConvex(corners) && corners.every((corner) => isInFrame(corner, -OVERHANG.greatest));
+  return isBelievable ? fromTopLeft(corners, sizeOf(photo)) : null;
+}
+
+/**
+ * The corners to crop a photo by: the whole frame if it is all page, and null if it shows none.
+ * A corner that the photo cuts off is given where it truly lies, outside 0 to 1.
+ */
 export function findPageInPhoto(
   skia: SkiaApi,
   model: ModelRunner,
@@ -42,16 +67,7 @@ export function findPageInPhoto(
 ): Promise<Corners | null> {
   return disposingAsync(async (own) => {
     const small = own(resizeImage(skia, photo, shrinkToFit(sizeOf(photo), WORKING_LONG_SIDE)));
-
-    async function lookAt(view: Corners): Promise<Corners | null> {
-      const corners = readPage(await model.run(inputFromPhoto(skia, small, view)));
-      const toPhoto = homographyOnto(view);
-      return corners && mapCorners(corners, (corner) => project(toPhoto, corner));
-    }
-
-    const first = await lookAt(FULL_FRAME);
-    if (!first) return null;
-    const closer = areaOf(first) < SMALL_PAGE_AREA ? await lookAt(boxAround(first)) : null;
-    return fromTopLeft(closer ?? first, sizeOf(photo));
+    const guess = await searchPhoto(skia, model, small);
+    return guess && chooseCrop(skia, small, guess);
   });
 }

@@ -38,7 +38,7 @@ export function meet(first: Side, second: Side): Point {
 }
 
 /** Moves each side on its own, and returns the corners where they then meet. */
-export function moveSides(corners: Corners, move: (side: Side) => Side): Corners {
+export function moveSides(corners: Corners, move: (side: Side, index: number) => Side): Corners {
   const sides = sidesOf(corners).map(move);
   return mapCorners(corners, (_, index) => meet(sides[(index + 3) % 4], sides[index]));
 }

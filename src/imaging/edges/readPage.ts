@@ -1,21 +1,35 @@
 import type { Corners } from '@/model/geometry';
 
 import { isConvex, mapCorners } from '../perspective';
-import { fitToOutline } from './fitToOutline';
+import { clarityOf, fitToOutline } from './fitToOutline';
 import { largestBlob } from './largestBlob';
+import { sidesOf } from './lines';
 import { nudgeCorner } from './nudgeCorner';
 import { MAP_SIDE, type PageMaps } from './pageMaps';
 import { roughCorners } from './roughCorners';
 
-const MIN_CELLS = 0.02 * MAP_SIDE * MAP_SIDE;
-const MIN_CONFIDENCE = 0.8;
+const MIN_SHARE_OF_MAP = 0.02;
+const SURE = 0.8;
 
-/** The page that the model's maps show: clockwise corners from 0 to 1 on the maps. */
-export function readPage(maps: PageMaps): Corners | null {
+/** Real edges score about 0.8 for clarity, and those imagined around a block of text about 0.4. */
+export const CLEAR_EDGE = 0.65;
+
+/** What the model takes for the page. */
+export interface PageGuess {
+  /** Clockwise, from any corner. */
+  corners: Corners;
+  isSure: boolean;
+  /** For the side after each corner, how plainly it sees an edge there, from 0 to 1. */
+  clarity: number[];
+}
+
+export function readPage(maps: PageMaps): PageGuess | null {
   const blob = largestBlob(maps);
-  if (!blob || blob.cells.length < MIN_CELLS || blob.confidence < MIN_CONFIDENCE) return null;
+  if (!blob || blob.cells.length < MIN_SHARE_OF_MAP * MAP_SIDE ** 2) return null;
 
   const rough = roughCorners(blob.cells);
   const fitted = mapCorners(fitToOutline(maps, rough), (corner) => nudgeCorner(maps, corner));
-  return isConvex(fitted) ? fitted : rough;
+  const corners = isConvex(fitted) ? fitted : rough;
+  const clarity = sidesOf(corners).map((side) => clarityOf(maps, side));
+  return { corners, isSure: blob.confidence >= SURE, clarity };
 }
