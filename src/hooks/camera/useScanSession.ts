@@ -1,0 +1,104 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Placement } from '@/model/draft';
+import { allowsBatch } from '@/rules/plans';
+import { countOf } from '@/rules/plural';
+
+import { goBack, openPaywall } from '../navigation';
+import { useApp } from '../useApp';
+import { useAttempt } from '../useAttempt';
+import { useMessages } from '../useMessages';
+import { usePlan } from '../usePlan';
+
+export type ScanSession = ReturnType<typeof useScanSession>;
+
+/** The route's parameters, less any that name no page of the draft. */
+export function usePlacement(): Placement {
+  const { retake, insertBefore } = useLocalSearchParams();
+  const { draft } = useApp().scanStore.getState();
+  const known = (id: unknown) => draft?.pages.find((page) => page.id === id)?.id;
+  const [placement] = useState({ retake: known(retake), insertBefore: known(insertBefore) });
+  return placement;
+}
+
+/** What one visit to the camera does to the draft, and where it leads. */
+export function useScanSession() {
+  const { scanStore } = useApp();
+  const { draft, pageLimit, ...scan } = useStore(scanStore);
+  const { confirm, notify } = useMessages();
+  const attempt = useAttempt();
+  const navigation = useNavigation();
+  const placement = usePlacement();
+  const mayBatch = allowsBatch(usePlan());
+
+  const pages = draft?.pages ?? [];
+  const [earlierIds] = useState(() => new Set(pages.map((page) => page.id)));
+  const [isBatch, setIsBatch] = useState(false);
+  const [isPaused, setIsPaused] = useState(false);
+  const isRetake = placement.retake !== undefined;
+
+  function openReview(): void {
+    setIsPaused(true);
+    router.dismissTo('/review');
+  }
+
+  async function addPhoto(uri: string): Promise<void> {
+    await scan.addCapture(uri, placement);
+    if (!isBatch) openReview();
+  }
+
+  async function importPhotos(): Promise<void> {
+    let added = 0;
+    setIsPaused(true);
+    await attempt(async () => (added = await scan.importPhotos(placement)));
+    if (added > 0) openReview();
+    else setIsPaused(false);
+  }
+
+  async function takeBack(pageId: string): Promise<void> {
+    if (!(await attempt(() => scan.removePage(pageId)))) return;
+    notify('Page taken back.', { label: 'Undo', onPress: () => attempt(scan.undoRemove) });
+  }
+
+  /** Resolves with whether there is no unsaved scan left. */
+  async function offerToDiscard(): Promise<boolean> {
+    const count = scanStore.getState().draft?.pages.length ?? 0;
+    if (count === 0) return true;
+    const isSure = await confirm({
+      title: 'Discard this scan?',
+      message: `${countOf(count, 'page')} will be deleted.`,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep',
+      destructive: true,
+    });
+    return isSure && attempt(scan.discard);
+  }
+
+  async function close(): Promise<void> {
+    const isOverReview = navigation.getState()?.routes.some(({ name }) => name === 'review');
+    setIsPaused(true);
+    if (isOverReview || (await offerToDiscard())) goBack();
+    else setIsPaused(false);
+  }
+
+  return {
+    pageCount: pages.length,
+    pageLimit,
+    /** The latest page of this visit. */
+    lastPage: pages.filter((page) => !earlierIds.has(page.id)).at(-1),
+    isFull: !isRetake && pages.length >= pageLimit,
+    /** While a question or the picker is open, or the screen is on its way out. */
+    isPaused,
+    isRetake,
+    isBatch,
+    mayBatch,
+    toggleBatch: () => (mayBatch ? setIsBatch(!isBatch) : openPaywall('pagesPerScan')),
+    addPhoto,
+    importPhotos,
+    takeBack,
+    openReview,
+    close,
+  };
+}
