@@ -56,7 +56,7 @@ export function createTesseractOcr({ paths, load }: Host): TesseractOcr {
       // A failed job rejects its promise. Without a handler it is thrown a second time, uncaught.
       errorHandler: () => {},
     });
-    await worker.setParameters(TESSERACT_VARIABLES);
+    await worker.setParameters({ ...TESSERACT_VARIABLES, debug_file: '/dev/null' });
     running = { codes, worker };
     return worker;
   }

@@ -1,7 +1,8 @@
 import type { Box } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
+import { unionOf } from '@/rules/boxes';
 import { isRightToLeft, needsSpaceBetween } from '@/rules/scripts';
-import { boxAround, splitIntoLines } from '@/rules/textLines';
+import { splitIntoLines } from '@/rules/textLines';
 
 export interface PlacedWord {
   /** The characters as they stand on the page, from left to right. */
@@ -32,7 +33,7 @@ function levelBoxes(boxes: Box[]): Box[] {
     const step = steps[steps.length - 1];
     const joined = step && {
       boxes: [...step.boxes, box],
-      around: boxAround(step.around, box),
+      around: unionOf([step.around, box]),
       tallest: Math.max(step.tallest, box.h),
     };
     if (joined && joined.around.h <= LEVEL_TOLERANCE * joined.tallest) {

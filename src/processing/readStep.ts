@@ -2,6 +2,7 @@ import { listAnnotations } from '@/db/annotations';
 import type { Reader } from '@/db/Database';
 import { getDocument } from '@/db/documents';
 import { advancePage } from '@/db/pageQueue';
+import { noteTurned, wasTurned } from '@/db/turnedPhotos';
 import { fileByWords } from '@/library/fileByWords';
 import type { OcrBlock, Page } from '@/model/page';
 import { joinWords } from '@/rules/textLines';
@@ -14,7 +15,8 @@ import { discardFiles, storeFiles } from './storeFiles';
 
 /** A rotation that the user chose stands, and marks would no longer lie where they were drawn. */
 async function mayTurn(reader: Reader, page: Page): Promise<boolean> {
-  return page.rotation === 0 && (await listAnnotations(reader, page.id)).length === 0;
+  const isUsersChoice = page.rotation !== 0 || (await wasTurned(reader, page));
+  return !isUsersChoice && (await listAnnotations(reader, page.id)).length === 0;
 }
 
 /** Stores a page's words, along with its turned image if it has one. Says whether it did. */
@@ -31,6 +33,7 @@ async function storeWords(
   const stored = await db.write(async (transaction) => {
     if (turned && !(await mayTurn(transaction, page))) return null;
     if (!(await advancePage(transaction, page, changes, now))) return null;
+    if (turned) await noteTurned(transaction, page);
     const document = await getDocument(transaction, page.documentId);
     const isFirst = document?.pageIds[0] === page.id;
     return {

@@ -1,5 +1,3 @@
-import type { Box } from '@/model/geometry';
-
 import { needsSpaceBetween } from './scripts';
 
 /** Splits words that are in reading order into their printed lines. */
@@ -21,12 +19,4 @@ export function joinWords(words: { text: string; line: number }[]): string {
         .reduce((text, word) => text + (needsSpaceBetween(text, word) ? ' ' : '') + word),
     )
     .join('\n');
-}
-
-export function boxAround(first: Box, second: Box): Box {
-  const x = Math.min(first.x, second.x);
-  const y = Math.min(first.y, second.y);
-  const right = Math.max(first.x + first.w, second.x + second.w);
-  const bottom = Math.max(first.y + first.h, second.y + second.h);
-  return { x, y, w: right - x, h: bottom - y };
 }

@@ -1,5 +1,5 @@
+import { unionOf } from '@/rules/boxes';
 import { isEastAsian } from '@/rules/scripts';
-import { boxAround } from '@/rules/textLines';
 
 import type { RecognisedWord } from '../OcrEngine';
 
@@ -14,7 +14,7 @@ export interface RecognisedLine {
 function joinPieces(first: Piece, second: Piece): Piece {
   const text = first.text + second.text;
   const sureLetters = first.confidence * first.text.length + second.confidence * second.text.length;
-  return { text, box: boxAround(first.box, second.box), confidence: sureLetters / text.length };
+  return { text, box: unionOf([first.box, second.box]), confidence: sureLetters / text.length };
 }
 
 /**

@@ -1,0 +1,111 @@
+import { replaceAnnotations } from '@/db/annotations';
+import { editDocument, getDocument, type DocumentChanges } from '@/db/documents';
+import { listPages, replacePages, updatePage } from '@/db/pages';
+import type { Annotation } from '@/model/annotation';
+import type { Page } from '@/model/page';
+
+import { addDocument } from '../support/addDocument';
+import { readPdf } from '../support/readPdf';
+import type { TestApp } from '../support/testApp';
+
+const UNRENDERED: Partial<Page> = {
+  stage: 'toRender',
+  processedImagePath: null,
+  thumbnailPath: null,
+  ocrText: '',
+  ocrBlocks: [],
+  width: 0,
+  height: 0,
+};
+
+/** Stores a document as Save leaves it. The queue is held until `start` is called. */
+export async function saveScan(app: TestApp, pageCount = 1, fields: DocumentChanges = {}) {
+  const start = app.processingStore.getState().hold();
+  const texts = new Array(pageCount).fill('');
+  const { id } = await addDocument(app, { texts, ocrState: 'pending', ...fields });
+
+  const finished = await listPages(app.db, id);
+  for (const page of finished) {
+    await app.services.files.remove(page.processedImagePath);
+    await app.services.files.remove(page.thumbnailPath);
+  }
+  const pages = finished.map((page) => ({ ...page, ...UNRENDERED }));
+  await app.db.write((transaction) => replacePages(transaction, id, pages));
+
+  function process(): Promise<void> {
+    start();
+    return app.processingStore.getState().whenIdle();
+  }
+  return { id, pages, start, process };
+}
+
+export async function processedScan(app: TestApp, pageCount = 1, fields: DocumentChanges = {}) {
+  const scan = await saveScan(app, pageCount, fields);
+  await scan.process();
+  return { id: scan.id, pages: await listPages(app.db, scan.id) };
+}
+
+/** What Edit pages does to a page. */
+export function editPage(app: TestApp, page: Page, changes: Partial<Page>): Promise<void> {
+  return app.db.write(async (transaction) => {
+    await updatePage(transaction, { ...page, ...changes, stage: 'toRender' });
+    await editDocument(transaction, page.documentId, app.services.clock.now(), { pdfPath: null });
+  });
+}
+
+/** Draws a thick black line across the middle of a page. */
+export function drawOn(app: TestApp, page: Page): Promise<void> {
+  const now = app.services.clock.now();
+  const line: Annotation = {
+    id: app.services.newId(),
+    pageId: page.id,
+    kind: 'ink',
+    points: [0.1, 0.5, 0.9, 0.5],
+    rect: null,
+    color: '#000000',
+    strokeWidth: 0.1,
+    text: null,
+    signatureId: null,
+    signatureStrokes: null,
+    createdAt: now,
+  };
+  return app.db.write(async (transaction) => {
+    await replaceAnnotations(transaction, page.id, [line]);
+    await editDocument(transaction, page.documentId, now, { pdfPath: null });
+  });
+}
+
+/** Does something just after the queue has written its next file of this kind. */
+export function afterNextWrite(app: TestApp, extension: string, action: () => unknown): void {
+  const { files } = app.services;
+  const { write } = files;
+  files.write = async (path, bytes) => {
+    await write(path, bytes);
+    if (!path.endsWith(extension)) return;
+    files.write = write;
+    await action();
+  };
+}
+
+export async function stagesOf(app: TestApp, documentId: string) {
+  return (await listPages(app.db, documentId)).map((page) => page.stage);
+}
+
+export async function storedPdf(app: TestApp, documentId: string) {
+  const { pdfPath } = await getDocument(app.db, documentId);
+  return readPdf(await app.services.files.read(pdfPath), { images: true });
+}
+
+/** Checks that the document's rows and the files on disk match, and that the cache is empty. */
+export async function expectNoStrayFiles(app: TestApp, documentId: string): Promise<void> {
+  const { pdfPath } = await getDocument(app.db, documentId);
+  const pagePaths = (await listPages(app.db, documentId)).flatMap((page) => [
+    page.originalImagePath,
+    page.processedImagePath,
+    page.thumbnailPath,
+  ]);
+  const wanted = [pdfPath, ...pagePaths].filter((path) => path !== null);
+
+  expect((await app.services.files.list('')).sort()).toEqual(wanted.sort());
+  expect(await app.services.cache.list('')).toEqual([]);
+}
