@@ -31,7 +31,7 @@ export async function openApp(services: Services) {
   const libraryStore = createLibraryStore(core, { lockStore });
   const scanStore = await createScanStore(core, { lockStore, libraryStore });
   const processingStore = createProcessingStore(core);
-  const syncStatusStore = createSyncStatusStore(core);
+  const syncStatusStore = createSyncStatusStore(core, { processingStore });
   const queryClient = createQueryClient(db);
 
   // Housekeeping: what fails now is tried again at the next launch.

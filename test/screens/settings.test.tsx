@@ -81,6 +81,27 @@ test('Manage subscription opens the store’s page', async () => {
   expect(app.services.billing.managementOpened).toBe(true);
 });
 
+test('a free user who turns sync on is shown the Paywall', async () => {
+  await openSettings();
+
+  await tap('Sync, needs Pro', 'switch');
+
+  expect(await screen.findByRole('heading', { name: 'Flatleaf Pro' })).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 'Synced'],
+  [false, 'Cloud unavailable'],
+])('with sync on and a cloud account %s, the status reads "%s"', async (signedIn, status) => {
+  const app = await openTestApp({ pro: true });
+  app.services.syncStore.behaviour.signedIn = signedIn;
+  await renderApp(app, '/settings');
+
+  await tap('Sync', 'switch');
+
+  expect(await screen.findByText(status)).toBeOnTheScreen();
+});
+
 test('Delete all data, once confirmed, empties the Library', async () => {
   await addDocument(await openSettings());
   await tap('Delete all data');

@@ -43,7 +43,12 @@ export async function createTestServices() {
     preferences: createFakeKeyValueStore(),
     secrets: createFakeKeyValueStore(),
     billing: createFakeBilling(clock),
-    syncStore: createFakeCloud(createNodeFiles(join(folder, 'cloud')), { files, cache, clock }),
+    syncStore: createFakeCloud(createNodeFiles(join(folder, 'cloud')), {
+      files,
+      cache,
+      clock,
+      newId: randomUUID,
+    }),
     sharing: createFakeSharing(),
     biometrics: createFakeBiometrics(),
     display: createFakeDisplay(),

@@ -33,7 +33,7 @@ function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onC
         <ChoiceRow
           multiple
           title="Delete the cloud’s copy too"
-          subtitle="Your other devices keep theirs."
+          subtitle="Your other devices keep their scans, and upload them again while their sync is on."
           chosen={cloudToo}
           onPress={() => setCloudToo(!cloudToo)}
         />

@@ -45,7 +45,7 @@ export function createPhoneServices(): Services {
     preferences: AsyncStorage,
     secrets: { getItem: SecureStore.getItemAsync, setItem: SecureStore.setItemAsync },
     billing: createPhoneBilling(storeBilling),
-    syncStore: createPhoneSyncStore({ files, cache, clock: systemClock }),
+    syncStore: createPhoneSyncStore({ files, cache }),
     sharing: phoneSharing,
     biometrics: phoneBiometrics,
     display: phoneDisplay,

@@ -2,11 +2,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from '../Sharing';
-
-/** iOS rejects when the user closes the print dialog, which is no failure. */
-function isCancelledPrint(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
-}
+import { hasErrorCode } from './hasErrorCode';
 
 export const phoneSharing: Sharing = {
   sharePdf: (uri) => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
@@ -15,7 +11,8 @@ export const phoneSharing: Sharing = {
     try {
       await printAsync({ uri });
     } catch (error) {
-      if (!isCancelledPrint(error)) throw error;
+      // iOS rejects when the user closes the print dialog, which is no failure.
+      if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
 };

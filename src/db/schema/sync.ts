@@ -1,0 +1,20 @@
+export const SYNC_TABLES = `
+  -- One row for each bundle. It outlives its document, which is how a purge is noticed.
+  CREATE TABLE syncRecords (
+    id TEXT PRIMARY KEY,
+    version TEXT NOT NULL,
+    stamp TEXT NOT NULL,
+    pushed INTEGER NOT NULL,
+    images TEXT NOT NULL
+  );
+
+  -- Vaults, tags and signatures as sync last saw them.
+  CREATE TABLE libraryEntries (id TEXT PRIMARY KEY, entry TEXT NOT NULL);
+
+  -- What this device last put in the cloud's visible folder.
+  CREATE TABLE publishedPdfs (
+    id TEXT PRIMARY KEY REFERENCES documents (id) ON DELETE CASCADE,
+    title TEXT NOT NULL,
+    pdfPath TEXT NOT NULL
+  );
+`;

@@ -1,0 +1,86 @@
+import isEqual from 'fast-deep-equal';
+
+import { listAnnotations, replaceAnnotations } from '@/db/annotations';
+import type { Reader, Transaction } from '@/db/Database';
+import { deleteDocument, getDocument, putDocument } from '@/db/documents';
+import { listPages, replacePages } from '@/db/pages';
+import type { BundleContent, BundlePage } from '@/model/bundle';
+import type { ScanDocument } from '@/model/document';
+import type { Page } from '@/model/page';
+
+import { imageName, imagePath } from './imagePath';
+import { currentEntries, mergeIntoLibrary, reviveVault } from './libraryContent';
+
+async function toBundlePage(reader: Reader, page: Page): Promise<BundlePage> {
+  const { documentId, originalImagePath, processedImagePath, thumbnailPath, ...fields } = page;
+  const annotations = await listAnnotations(reader, page.id);
+  return {
+    ...fields,
+    original: imageName(originalImagePath),
+    processed: processedImagePath && imageName(processedImagePath),
+    thumbnail: thumbnailPath && imageName(thumbnailPath),
+    annotations: annotations.map(({ pageId, ...annotation }) => annotation),
+  };
+}
+
+function toPage(documentId: string, page: BundlePage): Page {
+  const { original, processed, thumbnail, annotations, ...fields } = page;
+  return {
+    ...fields,
+    documentId,
+    originalImagePath: imagePath(documentId, original),
+    processedImagePath: processed && imagePath(documentId, processed),
+    thumbnailPath: thumbnail && imagePath(documentId, thumbnail),
+  };
+}
+
+async function listBundlePages(reader: Reader, documentId: string): Promise<BundlePage[]> {
+  const pages = await listPages(reader, documentId);
+  return Promise.all(pages.map((page) => toBundlePage(reader, page)));
+}
+
+export async function readDocumentContent(
+  transaction: Transaction,
+  documentId: string,
+): Promise<BundleContent> {
+  const stored = await getDocument(transaction, documentId);
+  if (!stored) return { kind: 'purged' };
+
+  const { id, pageIds, pdfPath, syncState, ...document } = stored;
+  const ownIds = [document.vaultId, ...document.tagIds];
+  const entries = (await currentEntries(transaction)).filter((entry) => ownIds.includes(entry.id));
+  return { kind: 'document', document, pages: await listBundlePages(transaction, id), entries };
+}
+
+export async function storeDocumentContent(
+  transaction: Transaction,
+  id: string,
+  content: BundleContent,
+  syncState: ScanDocument['syncState'],
+): Promise<void> {
+  if (content.kind !== 'document') return deleteDocument(transaction, id);
+  const { document, pages, entries } = content;
+
+  await mergeIntoLibrary(transaction, entries);
+  await reviveVault(transaction, document.vaultId, entries);
+
+  const stored = await getDocument(transaction, id);
+  const looksTheSame = stored && isEqual(await listBundlePages(transaction, id), pages);
+  const pdfPath = looksTheSame ? stored.pdfPath : null;
+
+  await putDocument(transaction, { ...document, id, pdfPath, syncState });
+  if (looksTheSame) return;
+
+  await replacePages(
+    transaction,
+    id,
+    pages.map((page) => toPage(id, page)),
+  );
+  for (const { id: pageId, annotations } of pages) {
+    await replaceAnnotations(
+      transaction,
+      pageId,
+      annotations.map((mark) => ({ ...mark, pageId })),
+    );
+  }
+}

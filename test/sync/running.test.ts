@@ -1,0 +1,155 @@
+import { getDocument } from '@/db/documents';
+import { ProRequiredError } from '@/rules/plans';
+import { deleteAllData } from '@/store/deleteAllData';
+
+import { addDocument } from '../support/addDocument';
+import { openTestApp, restart, settle, type TestApp } from '../support/testApp';
+import { edit, openSyncedPair, sync, titlesOn } from './devices';
+
+const statusOf = (app: TestApp) => app.syncStatusStore.getState().status;
+
+async function wait(app: TestApp, seconds: number): Promise<void> {
+  for (let second = 0; second < seconds; second++) {
+    app.services.clock.advance(1000);
+    await settle(app);
+  }
+}
+
+async function openAfterRefusal() {
+  const pair = await openSyncedPair();
+  await edit(pair.phone, pair.id, { title: 'Lease' });
+  pair.phone.services.syncStore.behaviour.callsUntilOutage = 3;
+  await sync(pair.phone);
+  return pair;
+}
+
+test('nothing is uploaded until the user turns sync on', async () => {
+  const app = await openTestApp({ pro: true });
+  await addDocument(app);
+
+  await sync(app);
+
+  expect(app.services.syncStore.transfers).toEqual([]);
+});
+
+test('a free user cannot turn sync on', async () => {
+  const app = await openTestApp();
+
+  await expect(app.syncStatusStore.getState().setEnabled(true)).rejects.toThrow(ProRequiredError);
+});
+
+test('a lapse pauses sync', async () => {
+  const { phone, tablet, id } = await openSyncedPair();
+  phone.services.billing.endPro();
+
+  await edit(phone, id, { title: 'Lease' });
+  await sync(phone, tablet);
+
+  expect(await titlesOn(tablet)).toEqual(['Letter']);
+});
+
+test('a change is sent a moment later', async () => {
+  const { phone, tablet, id } = await openSyncedPair();
+  await edit(phone, id, { title: 'Lease' });
+
+  await wait(phone, 2);
+
+  await sync(tablet);
+  expect(await titlesOn(tablet)).toEqual(['Lease']);
+});
+
+test('returning to the app fetches what is new', async () => {
+  const { phone, tablet, id } = await openSyncedPair();
+  await edit(phone, id, { title: 'Lease' });
+  await sync(phone);
+
+  tablet.services.lifecycle.enter('active');
+  await settle(tablet);
+
+  expect(await titlesOn(tablet)).toEqual(['Lease']);
+});
+
+test('nothing changes under an editor that holds the page queue', async () => {
+  const { phone, tablet, id } = await openSyncedPair();
+  tablet.processingStore.getState().hold();
+
+  await edit(phone, id, { title: 'Lease' });
+  await sync(phone, tablet);
+
+  expect(await titlesOn(tablet)).toEqual(['Letter']);
+});
+
+test('signed out of the cloud, the status is unavailable', async () => {
+  const { phone } = await openSyncedPair();
+  phone.services.syncStore.behaviour.signedIn = false;
+
+  await sync(phone);
+
+  expect(statusOf(phone)).toBe('unavailable');
+});
+
+test('an uploaded document is marked as synced', async () => {
+  const { phone, id } = await openSyncedPair();
+
+  expect(await getDocument(phone.db, id)).toMatchObject({ syncState: 'synced' });
+});
+
+test('a refused document is marked as local', async () => {
+  const { phone, id } = await openAfterRefusal();
+
+  expect(await getDocument(phone.db, id)).toMatchObject({ syncState: 'local' });
+});
+
+test('retries come after 5, 10 and 20 seconds', async () => {
+  const { phone } = await openAfterRefusal();
+  const { clock, syncStore } = phone.services;
+  const start = clock.now();
+  const seconds: number[] = [];
+  syncStore.status = async () => {
+    seconds.push((clock.now() - start) / 1000);
+    return 'unavailable';
+  };
+
+  await wait(phone, 40);
+
+  expect(seconds).toEqual([5, 15, 35]);
+});
+
+test('a refused change is sent after a restart', async () => {
+  const { phone, tablet } = await openAfterRefusal();
+  phone.services.syncStore.behaviour.callsUntilOutage = Infinity;
+
+  await settle(await restart(phone));
+
+  await sync(tablet);
+  expect(await titlesOn(tablet)).toEqual(['Lease']);
+});
+
+describe('Delete all data', () => {
+  test('deletes nothing on the user’s other devices', async () => {
+    const { phone, tablet } = await openSyncedPair();
+
+    await deleteAllData(phone, { cloudToo: false });
+    await phone.syncStatusStore.getState().setEnabled(true);
+    await sync(phone, tablet);
+
+    expect(await titlesOn(tablet)).toEqual(['Letter']);
+  });
+
+  test('empties the cloud if asked to', async () => {
+    const { remote, phone } = await openSyncedPair();
+
+    await deleteAllData(phone, { cloudToo: true });
+
+    expect(await remote.list('')).toEqual([]);
+  });
+
+  test('keeps the phone’s copy if the cloud’s could not be deleted', async () => {
+    const { phone } = await openSyncedPair();
+    phone.services.syncStore.behaviour.signedIn = false;
+
+    await expect(deleteAllData(phone, { cloudToo: true })).rejects.toThrow('cannot be reached');
+
+    expect(await titlesOn(phone)).toEqual(['Letter']);
+  });
+});
