@@ -6,7 +6,7 @@ import { twoFingerGestures, type PageView } from '@/components/stage/usePageView
 import { useWetInk } from '@/components/stage/useWetInk';
 import { useApp } from '@/hooks/useApp';
 import { HIGHLIGHT_OPACITY } from '@/imaging/annotations/drawAnnotation';
-import { WHOLE_PAGE } from '@/rules/boxes';
+import { grow, WHOLE_PAGE } from '@/rules/boxes';
 import { boundsOf } from '@/rules/marks';
 import { crossingTest } from '@/rules/strokes';
 
@@ -29,7 +29,9 @@ export function MarkStage({ editor, view, brush }: MarkStageProps) {
   const { page, marks, selected } = editor;
 
   function addStroke(points: number[]): void {
-    if (brush && crossingTest(points)(WHOLE_PAGE)) editor.add({ ...brush, points });
+    if (!brush) return;
+    const reachable = grow(WHOLE_PAGE, (brush.strokeWidth * page.width) / 2, page);
+    if (crossingTest(points)(reachable)) editor.add({ ...brush, points });
   }
 
   const wetInk = useWetInk({ locate: view.locate, scale: page, dried: marks, onStroke: addStroke });

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useFingerTrail } from '@/components/stage/useFingerTrail';
 import { twoFingerGestures, usePageView } from '@/components/stage/usePageView';
 import { EditorHeader, Text } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';

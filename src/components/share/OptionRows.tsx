@@ -32,7 +32,7 @@ export function OptionRows({ options, pageCount }: { options: ShareOptions; page
       <SwitchRow
         icon="contract-outline"
         title="Smaller file"
-        subtitle="Less detail, for mail and upload forms"
+        subtitle="Less detail, easier to mail"
         value={smaller}
         onChange={options.setSmaller}
       />

@@ -28,7 +28,7 @@ export function Pad({
   const wetInk = useWetInk({ locate: asTouched, scale: UNSCALED, dried: strokes, onStroke });
 
   return (
-    <GestureDetector gesture={wetInk.gesture}>
+    <GestureDetector gesture={wetInk.gesture.withTestId('signature')}>
       <View
         accessible
         aria-label="Signature pad"

@@ -7,8 +7,11 @@ const CARD_DIGITS = { min: 13, max: 19 };
 const PHONE_DIGITS = { min: 7, max: 15 };
 const MIN_ID_DIGITS = 9;
 
-/** Digits on one line, with what parts their groups. A lone letter among them is a misread digit. */
-const RUN = /\(?\+?\d(?:(?:[ ()./·_-]{1,3}[A-Za-z?]?|[A-Za-z?][ .-]?)?\d)*/g;
+const SEPARATOR = '[ ()./·_-]{1,3}';
+const MISREAD_DIGIT = '[A-Za-z?]';
+const BETWEEN_DIGITS = String.raw`${SEPARATOR}${MISREAD_DIGIT}?|${MISREAD_DIGIT}${SEPARATOR}|[^\s\d]`;
+/** Digits on one line that belong together. */
+const RUN = new RegExp(String.raw`\(?\+?\d(?:(?:${BETWEEN_DIGITS})?\d)*`, 'g');
 
 const PHONE_SHAPES = [
   /^[+(0]/,
