@@ -1,11 +1,11 @@
 import type { SkColor, SkImage } from '@shopify/react-native-skia';
 
-import { shrinkToFit, type Corners } from '@/model/geometry';
+import { shrinkToFit, type Corners, type Size } from '@/model/geometry';
 import type { PageRecipe } from '@/model/page';
 
 import { disposing } from './disposing';
-import { readRgba, sizeOf } from './images';
-import { isConvex, isInFrame, startingAt } from './perspective';
+import { readRgba, resizeImage, sizeOf } from './images';
+import { areaOf, inPixels, isConvex, isInFrame, startingAt } from './perspective';
 import type { SkiaApi } from './skia';
 import { truePageSize } from './truePageSize';
 import { warpImage } from './warpImage';
@@ -18,12 +18,23 @@ const CHANNELS = 4;
 
 /** The page's median colour. */
 function paperColour(skia: SkiaApi, photo: SkImage, corners: Corners): SkColor {
-  const rgba = disposing((own) => readRgba(own(warpImage(skia, photo, corners, PAPER_SAMPLE))));
+  const sample = { corners, size: PAPER_SAMPLE };
+  const rgba = disposing((own) => readRgba(own(warpImage(skia, photo, sample))));
   const [red, green, blue] = [0, 1, 2].map((channel) => {
     const values = rgba.filter((_, index) => index % CHANNELS === channel).sort();
     return values[values.length / 2];
   });
   return skia.Color(`rgb(${red}, ${green}, ${blue})`);
+}
+
+/**
+ * A warp skips pixels, and so breaks up fine print, once it shrinks by more than half. For so small
+ * a page, this is the size that the photo is first averaged down to.
+ */
+function reducedSize(photo: Size, corners: Corners, page: Size): Size | null {
+  const shrinkage = Math.sqrt(areaOf(inPixels(corners, photo)) / (page.width * page.height));
+  const divisor = 2 ** Math.floor(Math.log2(shrinkage));
+  return divisor > 1 ? shrinkToFit(photo, Math.max(photo.width, photo.height) / divisor) : null;
 }
 
 /**
@@ -41,5 +52,10 @@ export function cropPage(
   const size = shrinkToFit(truePageSize(turned, sizeOf(photo)), longSide);
   const isWhole = corners.every((corner) => isInFrame(corner));
   const beyond = isWhole ? undefined : paperColour(skia, photo, corners);
-  return warpImage(skia, photo, turned, size, beyond);
+
+  return disposing((own) => {
+    const reduced = reducedSize(sizeOf(photo), corners, size);
+    const source = reduced ? own(resizeImage(skia, photo, reduced)) : photo;
+    return warpImage(skia, source, { corners: turned, size, beyond });
+  });
 }

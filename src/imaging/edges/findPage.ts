@@ -1,26 +1,21 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { FULL_FRAME, shrinkToFit, type Corners, type Point } from '@/model/geometry';
+import { FULL_FRAME, type Corners, type Point } from '@/model/geometry';
 import type { ModelRunner } from '@/services/ModelRunner';
 
-import { disposingAsync } from '../disposing';
 import type { GreyImage } from '../GreyImage';
-import { resizeImage, sizeOf } from '../images';
-import { areaOf, isConvex, isInFrame, mapCorners } from '../perspective';
+import { sizeOf } from '../images';
+import { isConvex, isInFrame, mapCorners } from '../perspective';
 import type { SkiaApi } from '../skia';
 import { fitToPhoto } from './fitToPhoto';
 import { fromTopLeft } from './fromTopLeft';
 import { isScreenshotOrScan } from './isScreenshotOrScan';
 import { inputFromFrame } from './modelInput';
 import { openUnseenSides } from './openUnseenSides';
-import { CLEAR_EDGE, readPage, type PageGuess } from './readPage';
+import { readPage, type PageGuess } from './readPage';
 import { searchPhoto } from './searchPhoto';
+import { seenSides } from './seenSides';
 
-const WORKING_LONG_SIDE = 1024;
-/** Below this clarity the model sees no edge at all. */
-const FAINTEST_EDGE = 0.25;
-/** The print on a sheet that fills the photo covers at least this share of it. */
-const MIN_PRINTED_AREA = 0.25;
 /** How far off the photo a corner is merely on its border, and how far it can be believed. */
 const OVERHANG = { negligible: 0.005, greatest: 0.5 };
 
@@ -32,11 +27,6 @@ export async function findPageInFrame(
   return guess?.isSure ? fromTopLeft(guess.corners, frame) : null;
 }
 
-function isAllPaper({ corners, clarity }: PageGuess): boolean {
-  const mayBeJustThePrint = areaOf(corners) >= MIN_PRINTED_AREA;
-  return Math.max(...clarity) < (mayBeJustThePrint ? CLEAR_EDGE : FAINTEST_EDGE);
-}
-
 function withoutNegligibleOverhang(corner: Point): Point {
   const clamp = (value: number) => Math.min(1, Math.max(0, value));
   const isNegligible = isInFrame(corner, -OVERHANG.negligible);
@@ -44,11 +34,12 @@ function withoutNegligibleOverhang(corner: Point): Point {
 }
 
 function chooseCrop(skia: SkiaApi, photo: SkImage, guess: PageGuess): Corners | null {
-  if (isAllPaper(guess)) return FULL_FRAME;
+  const isSeen = seenSides(guess);
+  if (!isSeen.includes(true)) return FULL_FRAME;
+
   const fitted = fitToPhoto(skia, photo, guess.corners);
   if (isScreenshotOrScan(skia, photo, fitted)) return FULL_FRAME;
 
-  const isSeen = guess.clarity.map((side) => side >= FAINTEST_EDGE);
   const opened = openUnseenSides(fitted, isSeen, sizeOf(photo));
   const corners = mapCorners(opened, withoutNegligibleOverhang);
   const isBelievable =
@@ -60,14 +51,11 @@ function chooseCrop(skia: SkiaApi, photo: SkImage, guess: PageGuess): Corners | 
  * The corners to crop a photo by: the whole frame if it is all page, and null if it shows none.
  * A corner that the photo cuts off is given where it truly lies, outside 0 to 1.
  */
-export function findPageInPhoto(
+export async function findPageInPhoto(
   skia: SkiaApi,
   model: ModelRunner,
   photo: SkImage,
 ): Promise<Corners | null> {
-  return disposingAsync(async (own) => {
-    const small = own(resizeImage(skia, photo, shrinkToFit(sizeOf(photo), WORKING_LONG_SIDE)));
-    const guess = await searchPhoto(skia, model, small);
-    return guess && chooseCrop(skia, small, guess);
-  });
+  const guess = await searchPhoto(skia, model, photo);
+  return guess && chooseCrop(skia, photo, guess);
 }

@@ -77,7 +77,9 @@ function fitFirstSide(skia: SkiaApi, photo: SkImage, corners: Corners): Side {
   const place = (along: number, offset: number) => project(toPhoto, { x: along, y: -offset });
 
   const around = mapCorners(FULL_FRAME, ({ x, y }) => place(x, REACH * (1 - 2 * y)));
-  const band = disposing((own) => readRgba(own(warpImage(skia, photo, around, BAND))));
+  const band = disposing((own) =>
+    readRgba(own(warpImage(skia, photo, { corners: around, size: BAND }))),
+  );
   const steps = Array.from({ length: PROBES }, (_, probe) => strongestStep(band, probe));
   const { start, end } = chooseShift(steps.filter(({ along }) => isInFrame(place(along, 0))));
   return { from: place(0, start), to: place(1, end) };

@@ -4,8 +4,8 @@ import type { Corners } from '@/model/geometry';
 
 import { disposing } from '../disposing';
 import type { GreyImage } from '../GreyImage';
-import { readRgba, resizeImage } from '../images';
-import type { SkiaApi } from '../skia';
+import { readRgba } from '../images';
+import { MipmapMode, type SkiaApi } from '../skia';
 import { warpImage } from '../warpImage';
 import { INPUT_SIDE } from './pageMaps';
 
@@ -17,7 +17,6 @@ const WHITE = 255;
 const LUMA = { red: 0.299 / WHITE, green: 0.587 / WHITE, blue: 0.114 / WHITE };
 
 const INPUT_SIZE = { width: INPUT_SIDE, height: INPUT_SIDE };
-const DOUBLE_SIZE = { width: 2 * INPUT_SIDE, height: 2 * INPUT_SIDE };
 
 /** For each input pixel, the frame's pixel that lies `within` of the way across it. */
 function taps(frameLength: number, within: number): Int32Array {
@@ -43,12 +42,10 @@ export function inputFromFrame({ pixels, width, height }: GreyImage): ModelInput
   return input;
 }
 
-/** The part of a photo within `view`. Drawing it double and halving averages as training did. */
+/** The part of a photo within `view`, which is a rectangle. */
 export function inputFromPhoto(skia: SkiaApi, photo: SkImage, view: Corners): ModelInput {
-  const rgba = disposing((own) => {
-    const double = own(warpImage(skia, photo, view, DOUBLE_SIZE));
-    return readRgba(own(resizeImage(skia, double, INPUT_SIZE)));
-  });
+  const warp = { corners: view, size: INPUT_SIZE, mipmaps: MipmapMode.Linear };
+  const rgba = disposing((own) => readRgba(own(warpImage(skia, photo, warp))));
   const { red, green, blue } = LUMA;
   const input = new Float32Array(INPUT_SIDE * INPUT_SIDE);
   for (let index = 0, byte = 0; index < input.length; index++, byte += 4) {

@@ -1,7 +1,9 @@
 import { FULL_FRAME, type Corners, type Point, type Size } from '@/model/geometry';
 
 import { cross, inPixels, mapCorners, subtract } from '../perspective';
-import { directionOf, meet, moveSides, outwardOf, sidesOf, step, type Side } from './lines';
+import { directionOf, meet, moveSides, sidesOf, step, type Side } from './lines';
+
+const QUARTER_TURN = Math.PI / 2;
 
 /** The part of a convex polygon that lies on the page's side of `edge`. */
 function clip(polygon: Point[], edge: Side): Point[] {
@@ -12,12 +14,29 @@ function clip(polygon: Point[], edge: Side): Point[] {
   });
 }
 
-/** Which way an unseen side runs: parallel to the opposite one, or else square to those beside it. */
+function angleOf(side: Side): number {
+  const { x, y } = directionOf(side);
+  return Math.atan2(y, x);
+}
+
+/** The same angle, within half a turn of zero. */
+function wrapped(angle: number): number {
+  return Math.atan2(Math.sin(angle), Math.cos(angle));
+}
+
+/**
+ * Which way an unseen side runs. Each seen edge suggests the direction that is square to itself.
+ * Perspective and curl make them differ, and people line print up with the screen, so the answer
+ * is the direction in their range that is nearest to the photo's own axes.
+ */
 function headingOf(edges: (Side | null)[], index: number): Point {
-  const [next, opposite, previous] = [1, 2, 3].map((ahead) => edges[(index + ahead) % 4]);
-  if (opposite) return subtract(opposite.from, opposite.to);
-  const outward = (edge: Side | null) => (edge ? outwardOf(edge) : { x: 0, y: 0 });
-  return subtract(outward(next), outward(previous));
+  const suggested = edges.flatMap((edge, at) =>
+    edge ? [angleOf(edge) + (index - at) * QUARTER_TURN] : [],
+  );
+  const axis = Math.round(suggested[0] / QUARTER_TURN) * QUARTER_TURN;
+  const tilts = suggested.map((angle) => wrapped(angle - axis));
+  const tilt = Math.min(Math.max(0, Math.min(...tilts)), Math.max(...tilts));
+  return { x: Math.cos(axis + tilt), y: Math.sin(axis + tilt) };
 }
 
 /**

@@ -11,9 +11,6 @@ import { roughCorners } from './roughCorners';
 const MIN_SHARE_OF_MAP = 0.02;
 const SURE = 0.8;
 
-/** Real edges score about 0.8 for clarity, and those imagined around a block of text about 0.4. */
-export const CLEAR_EDGE = 0.65;
-
 /** What the model takes for the page. */
 export interface PageGuess {
   /** Clockwise, from any corner. */

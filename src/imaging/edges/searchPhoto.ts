@@ -6,8 +6,9 @@ import type { ModelRunner } from '@/services/ModelRunner';
 import { areaOf, homographyOnto, mapCorners, project, startingAt } from '../perspective';
 import type { SkiaApi } from '../skia';
 import { inputFromPhoto } from './modelInput';
-import { CLEAR_EDGE, readPage, type PageGuess } from './readPage';
+import { readPage, type PageGuess } from './readPage';
 import { runBothWays } from './runBothWays';
+import { CLARITY } from './seenSides';
 
 /** How much of its surroundings a closer look shows, as a share of the page on each side. */
 const MARGIN = 0.2;
@@ -58,6 +59,6 @@ export async function searchPhoto(
   if (overview?.isSure) return closeUp?.isSure ? closeUp : overview;
 
   // From close up, many things look a little like paper. A doubtful page must show four edges.
-  const isConfirmed = closeUp?.isSure && closeUp.clarity.every((side) => side >= CLEAR_EDGE);
+  const isConfirmed = closeUp?.isSure && closeUp.clarity.every((side) => side >= CLARITY.clear);
   return isConfirmed ? closeUp : null;
 }
