@@ -20,25 +20,14 @@ export interface MatchRow {
 }
 
 const TRIGRAM_LENGTH = 3;
-const LAST_CHARACTER = '\u{10ffff}';
-/** A short term that stands this often fills a screen of results sooner by reading the pages. */
-const COMMON_OCCURRENCES = 10_000;
 
-/** A condition on searchTexts that spares most pages without the term from being read. */
-async function mayHoldTerm(reader: Reader, term: string): Promise<Sql> {
-  if ([...term].length >= TRIGRAM_LENGTH) {
-    // Inside FTS5's double quotes, only a double quote has a meaning.
-    const phrase = `"${term.replaceAll('"', '""')}"`;
-    return sql`+searchTexts.id IN (SELECT rowid FROM searchIndex WHERE text MATCH ${phrase})`;
-  }
-
-  const occurrences = sql`
-    SELECT doc FROM searchTrigrams
-    WHERE term >= ${term} AND term <= ${term + LAST_CHARACTER + LAST_CHARACTER}
-    LIMIT ${COMMON_OCCURRENCES}`;
-  const counting = sql`SELECT count(*) AS count FROM (${occurrences})`;
-  const [{ count }] = await select<{ count: number }>(reader, counting);
-  return count < COMMON_OCCURRENCES ? sql`+searchTexts.id IN (${occurrences})` : sql`TRUE`;
+/** A condition on searchTexts. A term that is too short for the index is looked for page by page. */
+function holdsTerm(term: string): Sql {
+  if ([...term].length < TRIGRAM_LENGTH) return sql`instr(text, ${term})`;
+  // Inside FTS5's double quotes, only a double quote has a meaning.
+  const phrase = `"${term.replaceAll('"', '""')}"`;
+  // Without the plus, SQLite would go through every hit again for each document.
+  return sql`+searchTexts.id IN (SELECT rowid FROM searchIndex WHERE text MATCH ${phrase})`;
 }
 
 /** Visible documents with a folded term in their title, tags or text: by vault, newest first. */
@@ -53,7 +42,7 @@ export async function findMatches(
     WHERE tagId IN (SELECT id FROM tags WHERE instr(foldedName, ${term}))`;
   const matchingTexts = sql`
     SELECT 1 FROM searchTexts
-    WHERE documentId = documents.id AND ${await mayHoldTerm(reader, term)} AND instr(text, ${term})`;
+    WHERE documentId = documents.id AND ${holdsTerm(term)}`;
 
   // CROSS JOIN makes SQLite walk the documents in the order of the results, and stop at the limit.
   const chosen = sql`

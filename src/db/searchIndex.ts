@@ -3,12 +3,9 @@ import { foldText } from '@/rules/foldText';
 
 import type { Transaction } from './Database';
 
-/** Makes the last two characters of a page begin a trigram too, so short queries find them. */
-const PADDING = '  ';
-
 /** Brings the index up to date with a page. It is left alone if the text has not changed. */
 export async function indexPage(transaction: Transaction, page: Page): Promise<void> {
-  const row = [page.id, page.documentId, foldText(page.ocrText) + PADDING];
+  const row = [page.id, page.documentId, foldText(page.ocrText)];
   await transaction.run(
     'DELETE FROM searchTexts WHERE pageId = ? AND (documentId, text) <> (?, ?)',
     row,

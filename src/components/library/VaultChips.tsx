@@ -40,7 +40,7 @@ export function VaultChips({ openVaultId }: { openVaultId: string | null }) {
       >
         <Chip
           label={vault.name}
-          spokenLabel={isReadable ? vault.name : `${vault.name}, locked`}
+          spokenLabel={`${vault.name} vault${isReadable ? '' : ', locked'}`}
           icon={isReadable ? iconOf(vault) : 'lock-closed'}
           selected={vault.id === openVaultId}
           onPress={() => attempt(() => openVault(vault.id))}

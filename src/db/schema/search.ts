@@ -1,7 +1,8 @@
 /**
  * Each page's folded text, and a trigram index over it. Triggers keep the index in step, also when
  * a page goes with its document. With secure-delete, FTS5 takes a deleted page's entries out at
- * once, where it would otherwise only mark them.
+ * once, where it would otherwise only mark them. It rewrites a block of the index for each, which
+ * is quicker with blocks of 1000 bytes than with the usual 4050.
  */
 export const SEARCH_TABLES = `
   CREATE TABLE searchTexts (
@@ -20,7 +21,7 @@ export const SEARCH_TABLES = `
     tokenize = 'trigram case_sensitive 1'
   );
   INSERT INTO searchIndex (searchIndex, rank) VALUES ('secure-delete', 1);
-  CREATE VIRTUAL TABLE searchTrigrams USING fts5vocab (searchIndex, instance);
+  INSERT INTO searchIndex (searchIndex, rank) VALUES ('pgsz', 1000);
 
   CREATE TRIGGER indexText AFTER INSERT ON searchTexts BEGIN
     INSERT INTO searchIndex (rowid, text) VALUES (new.id, new.text);
