@@ -48,9 +48,11 @@ export function paintImage(
 
 /** Stretches an image over `size`. Mipmaps keep fine print from aliasing when it shrinks. */
 export function drawStretched(skia: SkiaApi, canvas: SkCanvas, image: SkImage, size: Size): void {
-  const from = skia.XYWHRect(0, 0, image.width(), image.height());
-  const to = skia.XYWHRect(0, 0, size.width, size.height);
-  canvas.drawImageRectOptions(image, from, to, FilterMode.Linear, MipmapMode.Linear);
+  // Scaling the canvas, because drawImageRectOptions ignores mipmaps.
+  canvas.save();
+  canvas.scale(size.width / image.width(), size.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  canvas.restore();
 }
 
 export function resizeImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
