@@ -1,14 +1,12 @@
 import { FILING_KEYWORDS } from './filingKeywords';
 import { foldText } from './foldText';
 
-/** Each Chinese, Japanese or Korean character counts as a word, since no spaces part their words. */
-const CJK_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
 const BETWEEN_WORDS = /[^\p{L}\p{M}]+/gu;
 
 /** Folded words, each between spaces of its own, so that "contract" is not in "contractor". */
 function spacedWords(text: string): string {
-  const words = foldText(text).replace(CJK_CHARACTER, ' $& ').split(BETWEEN_WORDS);
-  return words
+  return foldText(text)
+    .split(BETWEEN_WORDS)
     .filter((word) => word !== '')
     .map((word) => ` ${word} `)
     .join('');

@@ -16,6 +16,12 @@ const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u0640\u064b-\u065f\u0670\u093c\u309
 const INVISIBLE = /[\p{Cf}\p{Cs}\ufe00-\ufe0f]/u;
 const BLANK = /[\s\p{Cc}]/u;
 
+/**
+ * Chinese, Japanese and Korean characters each become a word of their own. Then it does not matter
+ * where a line broke, and a word of two is long enough for the trigram index.
+ */
+const CJK_CHARACTER = /[\u3001-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
+
 /** What people type for letters and signs that Unicode does not take apart. */
 const SPELLINGS: Record<string, string> = {
   æ: 'ae',
@@ -40,7 +46,7 @@ function plainForm(character: string): string {
   // The way through upper case turns ß into ss, and both small sigmas into one.
   const caseless = character.normalize('NFKD').toLowerCase().toUpperCase().toLowerCase();
   const bare = caseless.replace(ACCENTS, '').normalize('NFC');
-  return SPELLINGS[bare] ?? bare;
+  return SPELLINGS[bare] ?? bare.replace(CJK_CHARACTER, ' $& ');
 }
 
 // Hermes calls out to the system for each `normalize`, so each character is worked out once.
@@ -54,9 +60,6 @@ function foldCharacter(character: string): string {
 
 const NOT_PLAIN_ASCII = /[A-Z]|[^ -~]/gu;
 const REPEATED_SPACES = / {2,}/g;
-/** Chinese, Japanese and Korean lines break inside words, so their spaces say nothing. */
-const CJK = '[\\u3001-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af]';
-const SPACE_BESIDE_CJK = new RegExp(` (?=${CJK})|(?<=${CJK}) `, 'g');
 /** At the end of a line, nothing tells "agree-ment" from "well-known", so both lose the hyphen. */
 const HYPHEN_IN_WORD = /(?<=\p{L})- ?(?=\p{L})/gu;
 const HYPHEN_AT_EDGE = /^- ?(?=\p{L})|(?<=\p{L})-$/gu;
@@ -64,7 +67,6 @@ const HYPHEN_AT_EDGE = /^- ?(?=\p{L})|(?<=\p{L})-$/gu;
 const STEPS: Step[] = [
   { pattern: NOT_PLAIN_ASCII, replace: foldCharacter },
   { pattern: REPEATED_SPACES, replace: () => ' ' },
-  { pattern: SPACE_BESIDE_CJK, replace: () => '' },
   { pattern: HYPHEN_IN_WORD, replace: () => '' },
 ];
 

@@ -99,7 +99,10 @@ export async function createLockStore({
       return true;
     },
 
-    keepInView: (documentId) => change({ keptDocumentId: documentId }),
+    keepInView(documentId) {
+      // A save may finish after the user has left, and someone else may be the one to come back.
+      if (services.lifecycle.phase() !== 'background') change({ keptDocumentId: documentId });
+    },
 
     leaveDocument(documentId) {
       if (get().keptDocumentId === documentId) change({ keptDocumentId: null });

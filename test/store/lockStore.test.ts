@@ -131,6 +131,14 @@ test('leaving the app with no vault open leaves messages alone', () => {
   expect(app.messageStore.getState().notice).toMatchObject({ text: 'Saved.' });
 });
 
+test('a scan whose save finishes in the background is not kept in view', () => {
+  app.services.lifecycle.enter('background');
+
+  app.lockStore.getState().keepInView(app.services.newId());
+
+  expect(app.lockStore.getState().keptDocumentId).toBeNull();
+});
+
 describe('the app switcher', () => {
   test('is covered from the unlock on, and while the app is in the background', async () => {
     await unlock(ids);

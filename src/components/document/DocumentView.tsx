@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DocumentDialog, type DialogRequest } from '@/components/library/DocumentDialog';
 import { Filing } from '@/components/library/Filing';
@@ -53,10 +53,18 @@ export function DocumentView({ card, pages, firstPageId }: DocumentViewProps) {
             {showsText ? <PageText pages={pages} index={index} /> : <Pager {...paging} />}
           </View>
           <View style={styles.caption}>
-            <Text variant="label" colour="secondary" aria-live="polite" inBar>
+            <Text
+              variant="label"
+              colour="secondary"
+              aria-live="polite"
+              inBar
+              style={styles.counter}
+            >
               Page {index + 1} of {pages.length}
             </Text>
-            <Filing card={card} />
+            <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filing}>
+              <Filing card={card} />
+            </ScrollView>
           </View>
           {pages.length > 1 && <PageThumbnails {...paging} />}
           <DocumentActions
@@ -75,12 +83,13 @@ export function DocumentView({ card, pages, firstPageId }: DocumentViewProps) {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  counter: { flexShrink: 0 },
+  filing: { flexGrow: 0 },
   caption: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.xs,
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AnnotationLayer } from '@/components/annotate/AnnotationLayer';
@@ -8,9 +9,9 @@ import type { ShownPage } from '@/db/pages';
 import { useApp } from '@/hooks/useApp';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { Size } from '@/model/geometry';
+import { fitFrame } from '@/rules/pageView';
 import { space, useColours } from '@/theme';
 
-import { fitInside } from './zoom';
 import { Zoomable } from './Zoomable';
 
 function useIsMissing(path: string | null): boolean {
@@ -22,10 +23,10 @@ function useIsMissing(path: string | null): boolean {
   return data === true;
 }
 
-function NoImage({ frame, text, busy }: { frame: Size; text: string; busy?: boolean }) {
+function NoImage({ stage, text, busy }: { stage: Size; text: string; busy?: boolean }) {
   const { onStage } = useColours();
   return (
-    <View style={[styles.centre, frame]}>
+    <View style={[styles.centre, stage]}>
       {busy ? (
         <ActivityIndicator size="large" color={onStage} />
       ) : (
@@ -41,14 +42,15 @@ function NoImage({ frame, text, busy }: { frame: Size; text: string; busy?: bool
 interface PageViewProps {
   page: ShownPage;
   number: number;
-  frame: Size;
+  stage: Size;
   isZoomed: boolean;
   onZoomChange(isZoomed: boolean): void;
 }
 
 /** One page of the pager: its image under its annotations, or why there is no image. */
-export function PageView({ page, number, frame, isZoomed, onZoomChange }: PageViewProps) {
+export function PageView({ page, number, stage, isZoomed, onZoomChange }: PageViewProps) {
   const path = page.processedImagePath;
+  const fitted = useMemo(() => fitFrame(page, stage), [page, stage]);
   const isMissing = useIsMissing(path);
   const { data: annotations = [] } = useLiveQuery(['shownAnnotations', page.id], (reader) =>
     listAnnotations(reader, page.id),
@@ -56,16 +58,16 @@ export function PageView({ page, number, frame, isZoomed, onZoomChange }: PageVi
 
   if (path === null || isMissing) {
     if (page.stage === 'toRender')
-      return <NoImage busy frame={frame} text="Preparing this page…" />;
+      return <NoImage busy stage={stage} text="Preparing this page…" />;
     const text = isMissing
       ? 'This page’s image is missing. You can retake it in Edit pages.'
       : 'This page could not be prepared.';
-    return <NoImage frame={frame} text={text} />;
+    return <NoImage stage={stage} text={text} />;
   }
 
-  const size = fitInside(page, frame);
+  const size = { width: fitted.width, height: fitted.height };
   return (
-    <Zoomable frame={frame} size={size} isZoomed={isZoomed} onZoomChange={onZoomChange}>
+    <Zoomable stage={stage} fitted={fitted} isZoomed={isZoomed} onZoomChange={onZoomChange}>
       <StoredImage
         path={path}
         alt={`Scan of page ${number}`}

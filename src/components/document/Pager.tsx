@@ -17,7 +17,7 @@ interface PagerProps {
   onIndexChange(index: number): void;
 }
 
-function PagerList({ pages, index, onIndexChange, frame }: PagerProps & { frame: Size }) {
+function PagerList({ pages, index, onIndexChange, stage }: PagerProps & { stage: Size }) {
   const list = useRef<FlatList<ShownPage>>(null);
   const scrolledIndex = useRef(index);
   const [firstIndex] = useState(index);
@@ -32,7 +32,7 @@ function PagerList({ pages, index, onIndexChange, frame }: PagerProps & { frame:
   }, [index]);
 
   function followScroll(offset: number): void {
-    const nearest = Math.round(offset / frame.width);
+    const nearest = Math.round(offset / stage.width);
     if (nearest === scrolledIndex.current || !pages[nearest]) return;
     scrolledIndex.current = nearest;
     onIndexChange(nearest);
@@ -50,13 +50,13 @@ function PagerList({ pages, index, onIndexChange, frame }: PagerProps & { frame:
       initialScrollIndex={firstIndex}
       initialNumToRender={1}
       windowSize={PAGES_HELD}
-      getItemLayout={(_, at) => ({ index: at, length: frame.width, offset: at * frame.width })}
+      getItemLayout={(_, at) => ({ index: at, length: stage.width, offset: at * stage.width })}
       onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.x)}
       renderItem={({ item, index: at }) => (
         <PageView
           page={item}
           number={at + 1}
-          frame={frame}
+          stage={stage}
           isZoomed={at === zoomedIndex}
           onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? at : null)}
         />
@@ -66,20 +66,20 @@ function PagerList({ pages, index, onIndexChange, frame }: PagerProps & { frame:
 }
 
 export function Pager(props: PagerProps) {
-  const { stage } = useColours();
+  const backgroundColor = useColours().stage;
   const { width, height } = useWindowDimensions();
-  const [frame, setFrame] = useState<Size>({ width, height });
+  const [stage, setStage] = useState<Size>({ width, height });
 
   return (
     <View
-      style={[styles.stage, { backgroundColor: stage }]}
+      style={[styles.stage, { backgroundColor }]}
       onLayout={({ nativeEvent: { layout } }) => {
         // A concealed screen has no size, and must keep its place in the pages.
-        if (layout.width > 0) setFrame({ width: layout.width, height: layout.height });
+        if (layout.width > 0) setStage({ width: layout.width, height: layout.height });
       }}
     >
       {/* A tablet that is turned starts a new list at the same page. */}
-      <PagerList key={frame.width} frame={frame} {...props} />
+      <PagerList key={stage.width} stage={stage} {...props} />
     </View>
   );
 }

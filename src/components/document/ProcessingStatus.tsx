@@ -31,20 +31,14 @@ export function ProcessingStatus({
     );
   }
 
-  const unprepared = countAt('renderFailed');
-  const unread = countAt('readFailed');
-  if (unprepared + unread === 0) return null;
-
-  const text =
-    unprepared > 0
-      ? `${countOf(unprepared, 'page')} could not be prepared.`
-      : `Text recognition failed on ${countOf(unread, 'page')}.`;
+  const failed = countAt('renderFailed') + countAt('readFailed');
+  if (failed === 0) return null;
   return (
     <ListRow>
       <Banner
         icon="alert-circle-outline"
         tone="warning"
-        text={text}
+        text={`Could not read ${countOf(failed, 'page')}.`}
         action={{ label: 'Retry', onPress: () => attempt(() => retry(documentId)) }}
       />
     </ListRow>

@@ -4,17 +4,16 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '@/model/geometry';
+import type { Point, Size } from '@/model/geometry';
+import { panFrame, zoomFrame, type Frame } from '@/rules/pageView';
 import { TOUCH_TARGET } from '@/theme';
 
-import { FITTED, keptInFrame, zoomAround } from './zoom';
-
-const DOUBLE_TAP_SCALE = 2.5;
+const DOUBLE_TAP_ZOOM = 2.5;
 
 interface ZoomableProps {
-  frame: Size;
-  /** Of the children, before any zoom. */
-  size: Size;
+  stage: Size;
+  /** Where the children lie before any zoom. It must keep its identity between renders. */
+  fitted: Frame;
   /** While it is zoomed, a drag moves the page, and the pager around it must not scroll. */
   isZoomed: boolean;
   onZoomChange(isZoomed: boolean): void;
@@ -22,51 +21,51 @@ interface ZoomableProps {
 }
 
 /** Pinch, double-tap and drag, all on the UI thread. */
-export function Zoomable({ frame, size, isZoomed, onZoomChange, children }: ZoomableProps) {
-  const zoom = useSharedValue(FITTED);
+export function Zoomable({ stage, fitted, isZoomed, onZoomChange, children }: ZoomableProps) {
+  const frame = useSharedValue(fitted);
 
   useEffect(() => {
-    if (!isZoomed) zoom.set(withTiming(FITTED));
-  }, [isZoomed, zoom]);
+    if (!isZoomed) frame.set(withTiming({ ...fitted }));
+  }, [isZoomed, fitted, frame]);
+
+  const zoomedBy = (factor: number, focus: Point): Frame => {
+    'worklet';
+    // Panning by nothing pulls the page back over the stage.
+    return panFrame(zoomFrame(frame.get(), factor, focus, fitted), { x: 0, y: 0 }, stage);
+  };
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      const next = zoomAround(zoom.get(), scaleChange, { x: focalX, y: focalY }, frame);
-      zoom.set(keptInFrame(next, size, frame));
-    })
-    .onEnd(() => scheduleOnRN(onZoomChange, zoom.get().scale > FITTED.scale));
+    .onChange(({ scaleChange, focalX: x, focalY: y }) => frame.set(zoomedBy(scaleChange, { x, y })))
+    .onEnd(() => scheduleOnRN(onZoomChange, frame.get().width > fitted.width));
 
   const drag = Gesture.Pan()
     .enabled(isZoomed)
     .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      const { scale, x, y } = zoom.get();
-      zoom.set(keptInFrame({ scale, x: x + changeX, y: y + changeY }, size, frame));
-    });
+    .onChange(({ changeX: x, changeY: y }) => frame.set(panFrame(frame.get(), { x, y }, stage)));
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(TOUCH_TARGET)
     .onStart(({ x, y }) => {
-      const closer = zoomAround(FITTED, DOUBLE_TAP_SCALE, { x, y }, frame);
-      if (!isZoomed) zoom.set(withTiming(keptInFrame(closer, size, frame)));
+      if (!isZoomed) frame.set(withTiming({ ...zoomedBy(DOUBLE_TAP_ZOOM, { x, y }) }));
       scheduleOnRN(onZoomChange, !isZoomed);
     });
 
-  const zoomed = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  const placed = useAnimatedStyle(() => {
+    const { x, y, width } = frame.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: width / fitted.width }] };
   });
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
-      <View collapsable={false} style={[styles.frame, frame]}>
-        <Animated.View style={[size, zoomed]}>{children}</Animated.View>
+      <View collapsable={false} style={[styles.stage, stage]}>
+        <Animated.View style={[styles.page, placed]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  stage: { overflow: 'hidden' },
+  page: { position: 'absolute', top: 0, left: 0, transformOrigin: 'top left' },
 });

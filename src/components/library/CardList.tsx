@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Card, Shelf } from '@/db/cards';
 
@@ -21,10 +22,10 @@ export function CardList({ shelf, selection, onMenu, onEndReached }: CardListPro
 
   if (cards.length === 0) {
     return (
-      <>
+      <ScrollView contentContainerStyle={styles.fill}>
         {banners}
         <EmptyLibrary isVault={request.vaultId !== null} hasOlderDocuments={olderCount > 0} />
-      </>
+      </ScrollView>
     );
   }
 
@@ -45,3 +46,5 @@ export function CardList({ shelf, selection, onMenu, onEndReached }: CardListPro
     />
   );
 }
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

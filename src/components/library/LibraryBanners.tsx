@@ -17,7 +17,7 @@ function KeptDocumentsBanner({ count }: { count: number }) {
     <Banner
       icon="time-outline"
       text={`${countOf(count, 'older document')} ${count === 1 ? 'is' : 'are'} hidden, but kept safe.`}
-      action={{ label: 'Show', onPress: () => openPaywall('historyDays') }}
+      action={{ label: 'See Pro', onPress: () => openPaywall('historyDays') }}
     />
   );
 }

@@ -67,5 +67,10 @@ export function VaultChips({ openVaultId }: { openVaultId: string | null }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+  chips: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
 });
