@@ -1,35 +1,106 @@
 import type { Corners } from '@/model/geometry';
 
-import { findObstacle, type Obstacle } from './findObstacle';
-import { inkChange } from './inkChange';
+import { compareInk, type Likeness } from './compareInk';
+import { findObstacle, isCutOff, type Obstacle } from './findObstacle';
 import { mapInk, upsideDown, type InkMap } from './inkMap';
 import type { LiveFrame } from './LiveFrame';
 import { inOrderOf, movement } from './steadyOutline';
 
-export type Sight = Obstacle | 'moving' | 'ready' | 'captured' | 'samePage' | 'dropped';
+/** What has become of the page that was last photographed, if it is seen again. */
+type Fate = 'captured' | 'samePage' | 'dropped';
 
+/** What a frame shows. "ready" is a new page that lies still, sharp and uncovered. */
+export type Sight = Obstacle | 'cutOff' | 'moving' | 'ready' | Fate;
+
+/** In shares of the frame: the detector's jitter, and the sway of a hand that is held still. */
+const JITTER = 0.008;
+const SWAY_PER_SECOND = 0.12;
+/** An outline that leaps this far between frames may be that of another sheet. */
+const LEAP = 0.1;
+/** The frame may have cut off no more than a margin. Whoever ignores the hint this long wants it. */
+const CUT_OFF_HOLD_MS = 1500;
+
+interface View {
+  corners: Corners;
+  ink: InkMap;
+  time: number;
+}
+
+function isWithinSway(before: View, now: View): boolean {
+  const sway = (SWAY_PER_SECOND * (now.time - before.time)) / 1000;
+  return movement(before.corners, now.corners) <= JITTER + sway;
+}
+
+function compareViews(before: View, now: View): Likeness {
+  const hasLeapt = movement(before.corners, now.corners) > LEAP;
+  return hasLeapt ? 'different' : compareInk(before.ink, now.ink);
+}
+
+function isSamePage(one: InkMap, other: InkMap): boolean {
+  return (
+    compareInk(one, other) !== 'different' || compareInk(upsideDown(one), other) !== 'different'
+  );
+}
+
+/** Watches frame after frame for the moment to photograph each page, once. */
 export function createAutoCapture() {
-  let last: { corners: Corners; ink: InkMap; since: number } | null = null;
-  let kept: InkMap | null = null;
+  /** The latest frame that nothing spoiled. */
+  let latest: View | null = null;
+  /** The frame since which the page has lain still. */
+  let settled: View | null = null;
+  let shot: { ink: InkMap; fate: Fate } | null = null;
+
+  function pageMayHaveTurned(): void {
+    if (shot?.fate === 'captured') shot.fate = 'samePage';
+  }
+
+  function judge(before: View | null, now: View, holdMs: number): Sight {
+    const likeness = before ? compareViews(before, now) : 'different';
+    if (!before || likeness === 'different') {
+      pageMayHaveTurned();
+      settled = now;
+      return 'moving';
+    }
+    if (!settled || !isWithinSway(before, now) || compareViews(settled, now) === 'different') {
+      settled = now;
+    }
+
+    if (shot && isSamePage(shot.ink, now.ink)) {
+      // The memory of the page moves with it, so that slow drift never adds up to a new page.
+      if (likeness === 'same') shot.ink = now.ink;
+      return shot.fate;
+    }
+
+    const stillMs = now.time - settled.time;
+    if (isCutOff(now.corners) && stillMs < CUT_OFF_HOLD_MS) return 'cutOff';
+    return stillMs < holdMs ? 'moving' : 'ready';
+  }
+
+  function see(frame: LiveFrame, found: Corners | null, time: number, holdMs: number): Sight {
+    const obstacle = findObstacle(frame, found);
+    if (!found || obstacle === 'hand') pageMayHaveTurned();
+    if (!found || obstacle) {
+      settled = null;
+      return obstacle ?? 'noPage';
+    }
+
+    const before = latest;
+    const corners = before ? inOrderOf(before.corners, found) : found;
+    latest = { corners, ink: mapInk(frame.grey, corners), time };
+    return judge(before, latest, holdMs);
+  }
+
   return {
-    see(frame: LiveFrame, found: Corners | null, time: number, holdMs: number): Sight {
-      const obstacle = findObstacle(frame, found);
-      const before = last;
-      last = null;
-      if (obstacle || !found) return obstacle ?? 'noPage';
-      const corners = before ? inOrderOf(before.corners, found) : found;
-      const ink = mapInk(frame.grey, corners);
-      const still =
-        before && movement(before.corners, corners) < 0.02 && inkChange(before.ink, ink) < 0.25;
-      last = { corners, ink, since: still ? before.since : time };
-      if (time - last.since < holdMs) return 'moving';
-      return kept && Math.min(inkChange(kept, ink), inkChange(upsideDown(kept), ink)) < 0.25
-        ? 'captured'
-        : 'ready';
+    see,
+
+    /** The page in view is being photographed, whether by auto-capture or by a tap. */
+    noteCaptured(): void {
+      shot = latest && { ink: latest.ink, fate: 'captured' };
     },
-    noteCaptured() {
-      kept = last?.ink ?? null;
+
+    /** That photo failed or was taken back. The page is offered again, but not captured unasked. */
+    noteDropped(): void {
+      if (shot) shot.fate = 'dropped';
     },
-    noteDropped() {},
   };
 }

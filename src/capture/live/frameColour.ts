@@ -12,7 +12,10 @@ export interface Colour {
 }
 
 const NEUTRAL = 128;
-const PAPER_SAMPLES = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9];
+const SPOT_LINES = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9];
+const SPOTS = SPOT_LINES.flatMap((y) => SPOT_LINES.map((x) => ({ x, y })));
+/** What has less than this share of the page's light is print or deep shadow. */
+const SHADED_PAPER = 0.6;
 
 function valueAt({ pixels, width, height }: GreyImage, { x, y }: Point): number {
   const column = x <= 0 ? 0 : x >= 1 ? width - 1 : Math.floor(x * width);
@@ -31,12 +34,27 @@ export function colourAt(frame: LiveFrame, point: Point): Colour {
   return { brightness, redOverGreen: red / green, greenOverBlue: green / blue };
 }
 
-/** The colour of a spot that is brighter than most of the page, but short of any glare. */
-export function paperColour(frame: LiveFrame, corners: Corners): Colour {
+/** The colours of spots all over an area, brightest first. */
+function coloursWithin(frame: LiveFrame, corners: Corners): Colour[] {
   const toFrame = homographyOnto(corners);
-  const colours = PAPER_SAMPLES.flatMap((y) =>
-    PAPER_SAMPLES.map((x) => colourAt(frame, project(toFrame, { x, y }))),
-  );
-  colours.sort((one, other) => other.brightness - one.brightness);
-  return colours[colours.length / 4];
+  const colours = SPOTS.map((spot) => colourAt(frame, project(toFrame, spot)));
+  return colours.sort((one, other) => other.brightness - one.brightness);
+}
+
+function firstQuartile(colours: Colour[]): Colour {
+  return colours[Math.floor(colours.length / 4)];
+}
+
+/** How bright the light parts of an area are, short of any glare. */
+export function lightWithin(frame: LiveFrame, corners: Corners): number {
+  return firstQuartile(coloursWithin(frame, corners)).brightness;
+}
+
+/** Paper is lighter than its print, and less warm than a pale hand that lies on it. */
+export function paperColour(frame: LiveFrame, corners: Corners): Colour {
+  const colours = coloursWithin(frame, corners);
+  const least = SHADED_PAPER * firstQuartile(colours).brightness;
+  const light = colours.filter(({ brightness }) => brightness >= least);
+  const warmth = (colour: Colour) => colour.redOverGreen * colour.greenOverBlue;
+  return firstQuartile(light.sort((one, other) => warmth(one) - warmth(other)));
 }

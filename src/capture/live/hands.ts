@@ -17,17 +17,21 @@ const BEYOND = 2;
 /** Skin of every tone, under daylight or a lamp, has its ratios within these. Brightness is free. */
 const SKIN = { leastRed: 1.06, mostRed: 2.2, leastGreen: 0.9, mostGreen: 2.2 };
 /** By how much two colours' figures must differ for them to be different surfaces. */
-const DISTINCT = { redOverGreen: 1.1, greenOverBlue: 1.3, brightness: 1.3 };
+const DISTINCT = { redOverGreen: 1.1, greenOverBlue: 1.2, brightness: 1.3 };
 
 type Cell = [column: number, row: number];
 
-function differ(one: Colour, other: Colour, figure: keyof Colour): boolean {
-  const ratio = one[figure] / other[figure];
-  return Math.max(ratio, 1 / ratio) > DISTINCT[figure];
+function exceeds(one: Colour, other: Colour, figure: keyof Colour): boolean {
+  return one[figure] > other[figure] * DISTINCT[figure];
 }
 
-function differInHue(one: Colour, other: Colour): boolean {
-  return differ(one, other, 'redOverGreen') || differ(one, other, 'greenOverBlue');
+function isWarmer(one: Colour, other: Colour): boolean {
+  return exceeds(one, other, 'redOverGreen') || exceeds(one, other, 'greenOverBlue');
+}
+
+function isSameSurface(one: Colour, other: Colour): boolean {
+  const differInLight = exceeds(one, other, 'brightness') || exceeds(other, one, 'brightness');
+  return !differInLight && !isWarmer(one, other) && !isWarmer(other, one);
 }
 
 function couldBeSkin({ redOverGreen, greenOverBlue }: Colour): boolean {
@@ -48,13 +52,13 @@ function depthOf([column, row]: Cell): number {
 }
 
 /**
- * Whether a hand lies on the text. A hand is a patch that has a colour of skin, differs from the
- * paper, and comes in across the page's border, as a printed picture does not.
+ * Whether a hand lies on the text. A hand is a patch that has a colour of skin, is warmer than
+ * the paper, and comes in across the page's border, as a printed picture does not.
  */
 export function handCoversPage(frame: LiveFrame, corners: Corners): boolean {
   const toFrame = homographyOnto(corners);
   const paper = paperColour(frame, corners);
-  const isSkin = (colour: Colour) => couldBeSkin(colour) && differInHue(colour, paper);
+  const isSkin = (colour: Colour) => couldBeSkin(colour) && isWarmer(colour, paper);
   const colourOf = ([column, row]: Cell) =>
     colourAt(frame, project(toFrame, { x: (column + 0.5) / GRID, y: (row + 0.5) / GRID }));
 
@@ -62,7 +66,7 @@ export function handCoversPage(frame: LiveFrame, corners: Corners): boolean {
     const hand = colourOf(inside);
     if (!isSkin(hand)) return false;
     const arm = colourOf(outside);
-    return !differInHue(hand, arm) && !differ(hand, arm, 'brightness');
+    return isSkin(arm) && isSameSurface(hand, arm);
   }).map(({ inside }) => inside);
 
   const seen = new Set<number>();

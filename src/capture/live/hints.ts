@@ -16,8 +16,13 @@ export const HINTS: Record<Sight, string> = {
 
 /** A sight must last this long to become the hint, so that hints do not flicker. */
 const SETTLE_MS = 300;
-/** Hands and blur are part of turning a page, so they are only mentioned when they stay. */
-const OWN_SETTLE_MS: Partial<Record<Sight, number>> = { hand: 1000, blurred: 1000, captured: 0 };
+/** Hands, blur and glimpses of the last page are part of turning it, so they must last longer. */
+const OWN_SETTLE_MS: Partial<Record<Sight, number>> = {
+  hand: 1000,
+  blurred: 1000,
+  samePage: 600,
+  captured: 0,
+};
 /** When sights keep changing for this long, the phone is on the move. */
 const UNSETTLED_MS = 1200;
 

@@ -6,7 +6,7 @@ import type { LiveFrame } from './LiveFrame';
 import { createOutlineSteadier } from './steadyOutline';
 
 /** How long a page must lie still. A single page ends the scan, so it leaves more time to aim. */
-const HOLD_MS = { batch: 300, single: 900 };
+const HOLD_MS = { batch: 300, single: 700 };
 
 export type CaptureMode = keyof typeof HOLD_MS;
 

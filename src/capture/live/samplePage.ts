@@ -3,61 +3,60 @@ import { homographyOnto, project } from '@/imaging/perspective';
 import type { Corners } from '@/model/geometry';
 
 /** A page of any shape is laid out on a square of this many cells a side. */
-export const CELLS = 80;
-/** A block is two cells a side. */
-export const BLOCKS = CELLS / 2;
-/** A cell is two samples a side, which makes about one sample for each pixel of the frame. */
-const SAMPLES = 2 * CELLS;
-/** The perspective is worked out afresh after this many samples, and stepped evenly between. */
-const STRETCH = SAMPLES / 4;
-/** Positions are whole numbers, in 65536ths of a pixel: an interpreter is slow with fractions. */
-const PIXEL = 1 << 16;
+export const CELLS = 70;
+export const PIXELS_PER_CELL = 9;
+/** The perspective is worked out afresh after this many cells, and stepped evenly between. */
+const STRETCH = CELLS / 5;
+/** Positions are whole numbers of 256ths of a pixel, because an interpreter is slow with fractions. */
+const BITS = 8;
+const FRACTION = 2 ** BITS - 1;
 
-export interface PageSamples {
-  /** For each cell, the sum of its four samples. */
-  tone: Int16Array;
-  /** For each block, its brightest sample. */
-  brightest: Uint8Array;
-}
-
+/** Where the three pixels around a point begin, kept inside the frame. */
 function position(share: number, length: number): number {
-  return Math.round(Math.max(0, Math.min(length - 2, share * length - 0.5)) * PIXEL);
+  const start = Math.max(0, Math.min(length - 4, share * length - 1.5));
+  return Math.round(start * 2 ** BITS);
 }
 
-/** The page as seen square on. */
-export function samplePage({ pixels, width, height }: GreyImage, corners: Corners): PageSamples {
-  const toFrame = homographyOnto(corners);
-  const tone = new Int16Array(CELLS * CELLS);
-  const brightest = new Uint8Array(BLOCKS * BLOCKS);
+/** Sums a square of three pixels a side, which may begin part of the way into a pixel. */
+function squareSums({ pixels, width }: GreyImage): (x: number, y: number) => number {
+  const [first, second, third, fourth] = [0, 1, 2, 3].map((nth) => pixels.subarray(nth));
 
-  function locate(column: number, row: number) {
-    const point = project(toFrame, { x: (column + 0.5) / SAMPLES, y: (row + 0.5) / SAMPLES });
-    return { x: position(point.x, width), y: position(point.y, height) };
+  function rowSum(at: number, fraction: number): number {
+    const leftmost = first[at];
+    return leftmost + second[at] + third[at] + (((fourth[at] - leftmost) * fraction) >> BITS);
   }
 
-  for (let row = 0; row < SAMPLES; row++) {
-    const firstCell = (row >> 1) * CELLS;
-    const firstBlock = (row >> 2) * BLOCKS;
-    let { x, y } = locate(0, row);
-    for (let column = 0, end = STRETCH; end <= SAMPLES; end += STRETCH) {
-      const next = locate(end, row);
-      const stepX = ((next.x - x) / STRETCH) | 0;
-      const stepY = ((next.y - y) / STRETCH) | 0;
-      for (; column < end; column++, x += stepX, y += stepY) {
-        // Blends the four nearest pixels, with weights in 256ths.
-        const above = (y >> 16) * width + (x >> 16);
-        const below = above + width;
-        const right = (x >> 8) & 255;
-        const left = 256 - right;
-        const upper = pixels[above] * left + pixels[above + 1] * right;
-        const lower = pixels[below] * left + pixels[below + 1] * right;
-        const value = ((upper << 8) + (lower - upper) * ((y >> 8) & 255)) >> 16;
+  return (x, y) => {
+    const at = (y >> BITS) * width + (x >> BITS);
+    const across = x & FRACTION;
+    const top = rowSum(at, across);
+    const between = rowSum(at + width, across) + rowSum(at + 2 * width, across);
+    const bottom = rowSum(at + 3 * width, across);
+    return top + between + (((bottom - top) * (y & FRACTION)) >> BITS);
+  };
+}
 
-        tone[firstCell + (column >> 1)] += value;
-        const block = firstBlock + (column >> 2);
-        if (value > brightest[block]) brightest[block] = value;
+/** The page as seen square on: for each cell, the sum of the pixels around its centre. */
+export function samplePage(frame: GreyImage, corners: Corners): Int16Array {
+  const toFrame = homographyOnto(corners);
+  const sumAt = squareSums(frame);
+  const tones = new Int16Array(CELLS * CELLS);
+
+  function locate(column: number, row: number) {
+    const point = project(toFrame, { x: (column + 0.5) / CELLS, y: (row + 0.5) / CELLS });
+    return { x: position(point.x, frame.width), y: position(point.y, frame.height) };
+  }
+
+  for (let row = 0, cell = 0; row < CELLS; row++) {
+    let { x, y } = locate(0, row);
+    for (let column = STRETCH; column <= CELLS; column += STRETCH) {
+      const next = locate(column, row);
+      const stepX = Math.trunc((next.x - x) / STRETCH);
+      const stepY = Math.trunc((next.y - y) / STRETCH);
+      for (const end = cell + STRETCH; cell < end; cell++, x += stepX, y += stepY) {
+        tones[cell] = sumAt(x, y);
       }
     }
   }
-  return { tone, brightest };
+  return tones;
 }
