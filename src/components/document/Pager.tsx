@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 
+import { useIsConcealed } from '@/components/ui/Concealable';
 import type { ShownPage } from '@/db/pages';
 import type { Size } from '@/model/geometry';
 import { useColours } from '@/theme';
@@ -69,17 +70,20 @@ export function Pager(props: PagerProps) {
   const backgroundColor = useColours().stage;
   const { width, height } = useWindowDimensions();
   const [stage, setStage] = useState<Size>({ width, height });
+  // Under a lock the images are let go. The list starts anew at the same page afterwards, as it
+  // does when a tablet is turned or pages come and go.
+  const isConcealed = useIsConcealed();
+  const listKey = `${stage.width} ${props.pages.length}`;
 
   return (
     <View
       style={[styles.stage, { backgroundColor }]}
       onLayout={({ nativeEvent: { layout } }) => {
-        // A concealed screen has no size, and must keep its place in the pages.
+        // A concealed screen has no size.
         if (layout.width > 0) setStage({ width: layout.width, height: layout.height });
       }}
     >
-      {/* A tablet that is turned starts a new list at the same page. */}
-      <PagerList key={stage.width} stage={stage} {...props} />
+      {!isConcealed && <PagerList key={listKey} stage={stage} {...props} />}
     </View>
   );
 }
