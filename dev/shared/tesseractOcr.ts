@@ -11,7 +11,7 @@ import {
 import type { Size } from '@/model/geometry';
 import { LANGUAGES, type Language } from '@/model/language';
 import { wordsOfLines, type RecognisedLine } from '@/services/ocr/recognisedLines';
-import { TESSERACT_CODES, TESSERACT_VARIABLES } from '@/services/ocr/tesseract';
+import { TESSERACT_CODES, tesseractVariables } from '@/services/ocr/tesseract';
 import type { OcrEngine } from '@/services/OcrEngine';
 
 export interface TesseractOcr extends OcrEngine {
@@ -56,7 +56,7 @@ export function createTesseractOcr({ paths, load }: Host): TesseractOcr {
       // A failed job rejects its promise. Without a handler it is thrown a second time, uncaught.
       errorHandler: () => {},
     });
-    await worker.setParameters({ ...TESSERACT_VARIABLES, debug_file: '/dev/null' });
+    await worker.setParameters({ ...tesseractVariables(languages), debug_file: '/dev/null' });
     running = { codes, worker };
     return worker;
   }

@@ -11,8 +11,14 @@ export interface PlacedWord {
   isFollowedBySpace: boolean;
 }
 
-/** Words share a baseline while together they are at most this much taller than the tallest. */
-const LEVEL_TOLERANCE = 1.35;
+/**
+ * Words share a baseline while together they are at most this much taller than the tallest.
+ * Arabic words reach much further above and below their line.
+ */
+const LEVEL_TOLERANCE = { usual: 1.35, arabic: 2 };
+
+/** In characters. A wider gap parts the cells of a table. */
+const WIDEST_CLOSED_GAP = 2;
 
 /** A number or a Latin word, which keeps its order amid Arabic, or else one character. */
 const ORDERED_PART = /[a-z\d\u0660-\u0669]+(?:[.,:/\u066b\u066c-][a-z\d\u0660-\u0669]+)*|./giu;
@@ -27,7 +33,7 @@ function leftToRight(text: string): string {
  * Gives neighbours one top and bottom. A box hugs its letters, and a reader would take "on" and
  * "Play" for different lines. A slanting line gets several such steps.
  */
-function levelBoxes(boxes: Box[]): Box[] {
+function levelBoxes(boxes: Box[], tolerance: number): Box[] {
   const steps: { boxes: Box[]; around: Box; tallest: number }[] = [];
   for (const box of boxes) {
     const step = steps[steps.length - 1];
@@ -36,7 +42,7 @@ function levelBoxes(boxes: Box[]): Box[] {
       around: unionOf([step.around, box]),
       tallest: Math.max(step.tallest, box.h),
     };
-    if (joined && joined.around.h <= LEVEL_TOLERANCE * joined.tallest) {
+    if (joined && joined.around.h <= tolerance * joined.tallest) {
       steps[steps.length - 1] = joined;
     } else {
       steps.push({ boxes: [box], around: box, tallest: box.h });
@@ -51,14 +57,17 @@ function levelBoxes(boxes: Box[]): Box[] {
 function touchesNext(word: OcrBlock, next: OcrBlock | undefined): boolean {
   if (!next || needsSpaceBetween(word.text, next.text)) return false;
   const gap = next.box.x - (word.box.x + word.box.w);
-  return Math.abs(gap) < word.box.w / word.text.length;
+  const characterWidth = word.box.w / word.text.length;
+  return next.box.x > word.box.x && gap < WIDEST_CLOSED_GAP * characterWidth;
 }
 
 function placeLine(line: OcrBlock[]): PlacedWord[] {
   const hasArabic = line.some((word) => isRightToLeft(word.text));
   const words = hasArabic ? [...line].sort((a, b) => a.box.x - b.box.x) : line;
+  const boxes = words.map((word) => word.box);
+  const tolerance = hasArabic ? LEVEL_TOLERANCE.arabic : LEVEL_TOLERANCE.usual;
 
-  return levelBoxes(words.map((word) => word.box)).map((box, index) => {
+  return levelBoxes(boxes, tolerance).map((box, index) => {
     const [word, next] = [words[index], words[index + 1]];
     const touches = touchesNext(word, next);
     return {

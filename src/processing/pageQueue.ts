@@ -22,6 +22,7 @@ export interface PageQueue {
 }
 
 export interface QueueEvents {
+  onHeldChanged(isHeld: boolean): void;
   onStepStarted(step: Step): void;
   onStepEnded(): void;
   /** A page is now marked as failed. */
@@ -114,8 +115,10 @@ export function startPageQueue(context: QueueContext, events: QueueEvents): Page
     hold() {
       const hold = Symbol();
       holds.add(hold);
+      events.onHeldChanged(true);
       return () => {
         holds.delete(hold);
+        events.onHeldChanged(holds.size > 0);
         wake();
       };
     },

@@ -10,9 +10,11 @@ import type { Core } from './Core';
 
 /** The page queue finds its work in the database, and wakes on every change to it. */
 export interface ProcessingState extends Pick<PageQueue, 'hold' | 'whenIdle'> {
+  /** Whether any hold is out. Other background work keeps still then too. */
+  isHeld: boolean;
   /** The page being worked on. Its stage in the database says which step that is. */
   activePageId: string | null;
-  /** Documents with work left that the queue has set aside, as on a full disk. Don't wait for them. */
+  /** Documents with work left that the queue has set aside, as on a full disk. */
   stalledDocumentIds: string[];
   /** Repeats only the pages that failed. */
   retry(documentId: string): Promise<void>;
@@ -34,6 +36,8 @@ export function createProcessingStore(core: Core): StoreApi<ProcessingState> {
 
   return createStore<ProcessingState>((set, get) => {
     const queue = startPageQueue(context, {
+      onHeldChanged: (isHeld) => set({ isHeld }),
+
       onStepStarted({ pageId, documentId }) {
         const stalledDocumentIds = get().stalledDocumentIds.filter((id) => id !== documentId);
         set({ activePageId: pageId, stalledDocumentIds });
@@ -60,6 +64,7 @@ export function createProcessingStore(core: Core): StoreApi<ProcessingState> {
     }
 
     return {
+      isHeld: false,
       activePageId: null,
       stalledDocumentIds: [],
       hold: queue.hold,

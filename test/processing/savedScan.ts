@@ -8,6 +8,9 @@ import { addDocument } from '../support/addDocument';
 import { readPdf } from '../support/readPdf';
 import type { TestApp } from '../support/testApp';
 
+/** Small enough to render in no time. */
+const PHOTO_LONG_SIDE = 48;
+
 const UNRENDERED: Partial<Page> = {
   stage: 'toRender',
   processedImagePath: null,
@@ -18,25 +21,28 @@ const UNRENDERED: Partial<Page> = {
   height: 0,
 };
 
-/** Stores a document as Save leaves it. The queue is held until `start` is called. */
+/** Stores a document as Save leaves it. The queue is held until `process` is called. */
 export async function saveScan(app: TestApp, pageCount = 1, fields: DocumentChanges = {}) {
-  const start = app.processingStore.getState().hold();
+  const { files, photos } = app.services;
+  const release = app.processingStore.getState().hold();
   const texts = new Array(pageCount).fill('');
   const { id } = await addDocument(app, { texts, ocrState: 'pending', ...fields });
 
   const finished = await listPages(app.db, id);
   for (const page of finished) {
-    await app.services.files.remove(page.processedImagePath);
-    await app.services.files.remove(page.thumbnailPath);
+    const tiny = await photos.toUprightJpeg(files.uri(page.originalImagePath), PHOTO_LONG_SIDE);
+    await files.moveIn(tiny.uri, page.originalImagePath);
+    await files.remove(page.processedImagePath);
+    await files.remove(page.thumbnailPath);
   }
   const pages = finished.map((page) => ({ ...page, ...UNRENDERED }));
   await app.db.write((transaction) => replacePages(transaction, id, pages));
 
   function process(): Promise<void> {
-    start();
+    release();
     return app.processingStore.getState().whenIdle();
   }
-  return { id, pages, start, process };
+  return { id, pages, process };
 }
 
 export async function processedScan(app: TestApp, pageCount = 1, fields: DocumentChanges = {}) {

@@ -9,8 +9,13 @@ const CLEAR_MAJORITY = 2 / 3;
 
 export const OPPOSITE_TURN: Record<Rotation, Rotation> = { 0: 0, 90: 270, 180: 180, 270: 90 };
 
-/** Where a box lies once its page has been turned clockwise. */
-export function turnBox(box: Box, turn: Rotation): Box {
+/** Four decimals are finer than a pixel, and halve what a page's words take to store. */
+function roundBox({ x, y, w, h }: Box): Box {
+  const round = (share: number) => Math.round(share * 1e4) / 1e4;
+  return { x: round(x), y: round(y), w: round(w), h: round(h) };
+}
+
+function turnBox(box: Box, turn: Rotation): Box {
   const { x, y, w, h } = box;
   switch (turn) {
     case 0:
@@ -22,6 +27,11 @@ export function turnBox(box: Box, turn: Rotation): Box {
     case 270:
       return { x: y, y: 1 - x - w, w: h, h: w };
   }
+}
+
+/** Where words lie once their page has been turned clockwise. */
+export function turnWords<Word extends { box: Box }>(words: Word[], turn: Rotation): Word[] {
+  return words.map((word) => ({ ...word, box: roundBox(turnBox(word.box, turn)) }));
 }
 
 /** The clockwise turn that would bring `second` to the right of `first`. */

@@ -1,5 +1,5 @@
 import { unionOf } from '@/rules/boxes';
-import { isEastAsian } from '@/rules/scripts';
+import { isEastAsian, needsSpaceBetween } from '@/rules/scripts';
 
 import type { RecognisedWord } from '../OcrEngine';
 
@@ -11,10 +11,24 @@ export interface RecognisedLine {
   words: Piece[];
 }
 
+/** Text without spaces is kept in runs of about this length, so that a line still has a direction. */
+const LONGEST_RUN = 5;
+
+/** Tesseract puts these unseen marks around Latin words amid Arabic, where they spoil a search. */
+function withoutDirectionMarks(text: string): string {
+  return text.replace(/[\u200e\u200f]/g, '');
+}
+
 function joinPieces(first: Piece, second: Piece): Piece {
   const text = first.text + second.text;
   const sureLetters = first.confidence * first.text.length + second.confidence * second.text.length;
   return { text, box: unionOf([first.box, second.box]), confidence: sureLetters / text.length };
+}
+
+function mayJoin(first: Piece, second: Piece): boolean {
+  const isLongEnough =
+    first.text.length >= LONGEST_RUN && !needsSpaceBetween(first.text, second.text);
+  return isEastAsian(first.text) && isEastAsian(second.text) && !isLongEnough;
 }
 
 /**
@@ -22,14 +36,19 @@ function joinPieces(first: Piece, second: Piece): Piece {
  * Only the line's text shows where a word really ends.
  */
 function wholeWords(line: RecognisedLine): Piece[] {
+  const pieces = line.words
+    .map((piece) => ({ ...piece, text: withoutDirectionMarks(piece.text).trim() }))
+    .filter((piece) => piece.text !== '');
+
   const words: Piece[] = [];
-  let rest = line.text;
-  for (const piece of line.words.filter(({ text }) => text.trim() !== '')) {
+  let rest = withoutDirectionMarks(line.text);
+  for (const piece of pieces) {
     const last = words[words.length - 1];
-    const continuesLast =
-      last && rest.startsWith(piece.text) && isEastAsian(last.text) && isEastAsian(piece.text);
-    if (continuesLast) words[words.length - 1] = joinPieces(last, piece);
-    else words.push(piece);
+    if (last && rest.startsWith(piece.text) && mayJoin(last, piece)) {
+      words[words.length - 1] = joinPieces(last, piece);
+    } else {
+      words.push(piece);
+    }
     rest = rest.slice(rest.indexOf(piece.text) + piece.text.length);
   }
   return words;

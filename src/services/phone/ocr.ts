@@ -9,7 +9,7 @@ import {
   type VisionModule,
 } from '../../../modules/text-recognition';
 import { wordsOfLines } from '../ocr/recognisedLines';
-import { TESSERACT_CODES, TESSERACT_VARIABLES } from '../ocr/tesseract';
+import { TESSERACT_CODES, tesseractVariables } from '../ocr/tesseract';
 import { visionLanguages, visionTags } from '../ocr/vision';
 import type { OcrEngine } from '../OcrEngine';
 
@@ -30,7 +30,9 @@ function createTesseractOcr(tesseract: TesseractModule): OcrEngine {
 
     async recognise(imageUri, languages) {
       const codes = languages.map((language) => TESSERACT_CODES[language]);
-      return wordsOfLines(await tesseract.recognise(imageUri, codes, TESSERACT_VARIABLES));
+      return wordsOfLines(
+        await tesseract.recognise(imageUri, codes, tesseractVariables(languages)),
+      );
     },
   };
 }
