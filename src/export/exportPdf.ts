@@ -40,7 +40,7 @@ function choosePages(all: SharedPage[], { pageRange, masking }: ExportRequest): 
   const { pageNumbers, problem } = parsePageRange(pageRange, all.length);
   if (problem) throw new UserError(problem);
   const pages = pageNumbers.map((number) => all[number - 1]);
-  const obstacle = findObstacle(pages, { masked: masking !== null });
+  const obstacle = findObstacle(pages, masking);
   if (obstacle) throw new UserError(obstacle.message);
   return pages;
 }

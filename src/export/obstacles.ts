@@ -1,9 +1,7 @@
 import type { PageStage } from '@/model/page';
+import { hasChangedUnderMasks, type Masking } from '@/rules/masks/masking';
 
 import type { SharedPage } from './shareable';
-
-/** A PDF is put together in memory. */
-export const MAX_EXPORT_PAGES = 200;
 
 export interface Obstacle {
   message: string;
@@ -24,21 +22,22 @@ const UNCHECKED: Partial<Record<PageStage, string>> = {
 };
 
 /** Why these pages cannot be exported now, if there is a reason. */
-export function findObstacle(
-  pages: SharedPage[],
-  { masked }: { masked: boolean },
-): Obstacle | null {
+export function findObstacle(pages: SharedPage[], masking: Masking | null): Obstacle | null {
   if (pages.length === 0) return { message: 'There are no pages to share.' };
-  if (pages.length > MAX_EXPORT_PAGES) {
-    return { message: `One PDF can hold ${MAX_EXPORT_PAGES} pages. Choose fewer.` };
+
+  const changed = masking && pages.find((page) => hasChangedUnderMasks(masking, page));
+  if (changed) {
+    return {
+      message: `Page ${changed.number} changed after you drew on it. Close Share and start again.`,
+    };
   }
 
-  const reasons = masked ? UNCHECKED : UNRENDERED;
-  const page = pages.find(({ stage }) => stage in reasons);
-  if (!page) return null;
-  const hasFailed = page.stage === 'renderFailed' || page.stage === 'readFailed';
+  const reasons = masking ? UNCHECKED : UNRENDERED;
+  const unready = pages.find(({ stage }) => stage in reasons);
+  if (!unready) return null;
+  const hasFailed = unready.stage === 'renderFailed' || unready.stage === 'readFailed';
   return {
-    message: `Page ${page.number} ${reasons[page.stage]}`,
-    retryDocumentId: hasFailed ? page.documentId : undefined,
+    message: `Page ${unready.number} ${reasons[unready.stage]}`,
+    retryDocumentId: hasFailed ? unready.documentId : undefined,
   };
 }

@@ -6,6 +6,9 @@ import type { ScanDocument } from '@/model/document';
 import { UserError } from '@/model/UserError';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 
+/** A PDF is put together in memory. */
+const MAX_PAGES = 200;
+
 export interface SharedPage extends AnnotatedPage {
   /** From 1, counted through all the documents. */
   number: number;
@@ -27,6 +30,9 @@ export async function readShareable(reader: Reader, documentIds: string[]): Prom
     if (!document) throw new UserError('This document is no longer here.');
     documents.push(document);
     pages.push(...(await listAnnotatedPages(reader, id)));
+    if (pages.length > MAX_PAGES) {
+      throw new UserError(`One PDF can hold ${MAX_PAGES} pages. Choose fewer documents.`);
+    }
   }
 
   const [first, ...others] = documents;

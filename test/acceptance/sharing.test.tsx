@@ -89,7 +89,7 @@ test.each([0, 90] as const)(
 
     await tap('Annotate');
     await layOutStage();
-    await tap('Signature');
+    await tap('Sign');
     await tap('Signature 1');
     await screen.findByLabelText(/Selected: Signature/);
     await touch('move', [STAGE.width / 2, STAGE.height / 2, 0, STAGE.height]);

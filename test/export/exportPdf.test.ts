@@ -5,7 +5,7 @@ import { sweepOldExports } from '@/export/exportFiles';
 import { exportPdf, type ExportRequest, type ExportWatcher } from '@/export/exportPdf';
 import type { ScanDocument } from '@/model/document';
 import type { PageStage } from '@/model/page';
-import { UNCHANGED_MASKING } from '@/rules/masks/masking';
+import { UNCHANGED_MASKING, withRegionDrawn } from '@/rules/masks/masking';
 import { ProRequiredError } from '@/rules/plans';
 
 import { DAY, HOUR } from '../fakes/clock';
@@ -140,6 +140,18 @@ test('an unread page outside the range does not hold a masked export up', async 
   const document = await addWithSecondPageAt('readFailed');
 
   await expect(start(document, { ...MASKED, pageRange: '1' })).resolves.toMatch(/\.pdf$/);
+});
+
+test('a drawn mask is not trusted once its page has been cropped anew', async () => {
+  const document = await addDocument(app);
+  const [page] = await listPages(app.db, document.id);
+  const masking = withRegionDrawn(UNCHANGED_MASKING, page, page.ocrBlocks[0].box);
+  const cropped = { ...page, processedImagePath: page.originalImagePath };
+  await app.db.write((transaction) => updatePage(transaction, cropped));
+
+  await expect(start(document, { masking })).rejects.toThrow(
+    'Page 1 changed after you drew on it.',
+  );
 });
 
 test('more than 200 pages are refused', async () => {

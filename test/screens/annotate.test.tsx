@@ -167,7 +167,7 @@ test('unsaved marks are hidden while their vault is locked, and are back once it
 test('a first signature is drawn on the pad, and lands on the page', async () => {
   await openAnnotate();
 
-  await tap('Signature');
+  await tap('Sign');
   await screen.findByLabelText('Signature pad');
   await touch('signature', [10, 40, 90, 10]);
   await tap('Save');
@@ -194,10 +194,10 @@ test('a fourth signature asks which one to replace', async () => {
 test('deleting a saved signature leaves it on the page', async () => {
   const [{ strokes }] = await addSignatures(1);
   await openAnnotate();
-  await tap('Signature');
+  await tap('Sign');
   await tap('Signature 1');
 
-  await tap('Signature');
+  await tap('Sign');
   await tap('Delete signature 1');
   await tap('Delete');
   await tap('Close');

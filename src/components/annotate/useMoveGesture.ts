@@ -54,9 +54,10 @@ export function useMoveGesture(editor: MarkEditor, { frame, locate, panBy, zoomB
     });
 
   const pinch = Gesture.Pinch()
-    .onStart(({ focalX, focalY }) => {
-      const isOnMark = bounds && gripAt({ x: focalX, y: focalY }, bounds, frame.get());
-      grip.set(isOnMark ? 'body' : null);
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (!second) return;
+      const between = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+      grip.set(bounds && gripAt(between, bounds, frame.get()) ? 'body' : null);
     })
     .onChange(({ scaleChange, focalX, focalY }) => {
       const box = heldBox.get() ?? bounds;

@@ -26,7 +26,7 @@ export function FileSummary({ title, pages, smaller }: FileSummaryProps) {
     queryFn: () => estimateSize(services, pages, smaller),
     placeholderData: keepPreviousData,
   });
-  const hasSize = size !== undefined && pages.length > 0 && !paths.includes(null);
+  const hasSize = size !== undefined && !paths.includes(null);
 
   return (
     <View accessible style={[styles.card, { backgroundColor: surface }]}>

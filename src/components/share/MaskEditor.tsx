@@ -40,7 +40,7 @@ export function MaskEditor({ onDone, ...shown }: MaskViewProps & { onDone(): voi
   function finishTouch(box: Box): void {
     const { width, height } = toStage(frame.get(), box);
     if (Math.max(width, height) < TAP_REACH) toggleAt(box);
-    else if (Math.min(width, height) >= THINNEST_MASK) options.drawRegion(page.id, box);
+    else if (Math.min(width, height) >= THINNEST_MASK) options.drawRegion(page, box);
   }
 
   const { trail, gesture } = useFingerTrail(view.locate, (stroke) => {

@@ -19,7 +19,7 @@ export function OptionRows({ options, pageCount }: { options: ShareOptions; page
       {(pageCount > 1 || pageRange !== '') && (
         <Field
           label="Pages"
-          placeholder="All, or a range like 1-3, 5"
+          placeholder="All, or e.g. 1-3, 5"
           value={pageRange}
           onChangeText={options.setPageRange}
           error={options.rangeProblem}

@@ -41,7 +41,11 @@ export function ShareForm({
     <>
       <ShareHeader />
       <ScrollBody>
-        <FileSummary title={options.title} pages={pages} smaller={request.smaller} />
+        <FileSummary
+          title={options.title}
+          pages={options.rangeProblem ? shareable.pages : pages}
+          smaller={request.smaller}
+        />
         <ReadinessBanner options={options} />
         <OptionRows options={options} pageCount={shareable.pages.length} />
         {showsMasks && <MaskPreview {...shown} onDraw={() => setDrawing(true)} />}

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { findObstacle } from '@/export/obstacles';
 import { findRegions, maskedTitle } from '@/export/planMasks';
-import type { Shareable } from '@/export/shareable';
+import type { Shareable, SharedPage } from '@/export/shareable';
 import { useApp } from '@/hooks/useApp';
 import { usePlan } from '@/hooks/usePlan';
 import type { Box } from '@/model/geometry';
@@ -42,19 +42,20 @@ export function useShareOptions(shareable: Shareable) {
 
   const { pageNumbers, problem } = parsePageRange(pageRange, shareable.pages.length);
   const pages = pageNumbers.map((number) => shareable.pages[number - 1]);
+  const request = { pageRange, smaller, masking: masked ? masking : null };
 
   return {
-    request: { pageRange, smaller, masking: masked ? masking : null },
+    request,
     title,
     pages,
     regions,
     rangeProblem: problem,
-    obstacle: problem ? null : findObstacle(pages, { masked }),
+    obstacle: problem ? null : findObstacle(pages, request.masking),
     setPageRange,
     setSmaller,
     setMasked,
     toggleRegion: (region: MaskRegion) => setMasking((now) => withRegionToggled(now, region)),
-    drawRegion: (pageId: string, box: Box) =>
-      setMasking((now) => withRegionDrawn(now, pageId, box)),
+    drawRegion: (page: SharedPage, box: Box) =>
+      setMasking((now) => withRegionDrawn(now, page, box)),
   };
 }

@@ -45,7 +45,7 @@ export function SignatureTile({ onChoose }: { onChoose(signature: Signature): vo
     <>
       <ActionTile
         icon="create-outline"
-        label="Signature"
+        label="Sign"
         disabled={isPending}
         onPress={signatures.length === 0 ? openPad : () => setOpen(true)}
       />

@@ -63,11 +63,14 @@ export function PageStage({ label, page, view, children, overlay, ...access }: P
         </Group>
         {overlay}
       </Canvas>
+      <View style={[StyleSheet.absoluteFill, styles.edges, { borderColor: colours.stage }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
+  // These part a zoomed page from the white bars above and below it.
+  edges: { borderTopWidth: 1, borderBottomWidth: 1, pointerEvents: 'none' },
   canvas: { position: 'absolute', width: '100%', height: '100%' },
 });

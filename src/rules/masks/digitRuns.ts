@@ -9,7 +9,9 @@ const MIN_ID_DIGITS = 9;
 
 const SEPARATOR = '[ ()./·_-]{1,3}';
 const MISREAD_DIGIT = '[A-Za-z?]';
-const BETWEEN_DIGITS = String.raw`${SEPARATOR}${MISREAD_DIGIT}?|${MISREAD_DIGIT}${SEPARATOR}|[^\s\d]`;
+/** Latin only, since Japanese, Chinese and Korean dates have a character between their numbers. */
+const LETTER_OR_SIGN = '[!-/:-ÿ]';
+const BETWEEN_DIGITS = `${SEPARATOR}${MISREAD_DIGIT}?|${MISREAD_DIGIT}${SEPARATOR}|${LETTER_OR_SIGN}`;
 /** Digits on one line that belong together. */
 const RUN = new RegExp(String.raw`\(?\+?\d(?:(?:${BETWEEN_DIGITS})?\d)*`, 'g');
 

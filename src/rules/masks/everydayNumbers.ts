@@ -13,20 +13,22 @@ const DATE = `(?:${[
 ].join('|')})`;
 
 const SYMBOL = '[$€£¥₹₩₽円元원]';
-const CURRENCY = `(?:${SYMBOL}|USD|EUR|GBP|CHF|JPY|CNY|INR|KRW|RUB|BRL|IDR|VND|Rp)`;
+const CODE = '(?<![a-z])(?:USD|EUR|GBP|CHF|JPY|CNY|INR|KRW|RUB|BRL|IDR|VND|Rp)(?![a-z])';
+const CURRENCY = `(?:${SYMBOL}|${CODE})`;
 const TOTAL = '(?:totale?|amount|balance|summe|gesamt|betrag|montant|итого|合計|合计|합계)';
 const THOUSANDS = raw`[1-9]\d{0,2}(?:[ .]\d{3}){1,3}`;
 const CENTS = raw`[.,]\d\d`;
 
 // Around a shape that could also be part of a longer number with spaces in it.
-const NO_GROUP_BEFORE = raw`(?<!\d )`;
+const NO_GROUP_BEFORE = raw`(?<![\d)] )`;
 const NO_GROUP_AFTER = raw`(?! \d)`;
+const NO_DIALLING_CODE_BEFORE = raw`(?<!(?:\+[\d ]{2,7}|\s0\d{2,3}) )`;
 
 const DATES = [
-  raw`${DATE}(?:-${DATE})?`,
+  raw`${NO_DIALLING_CODE_BEFORE}${DATE}(?:-${DATE})?`,
   raw`${TIME}(?:-${TIME})?`,
-  // 12 March 2027; March 12, 2027
-  raw`${NO_GROUP_BEFORE}${DAY}\.? ${MONTH_NAME} ${YEAR}${NO_GROUP_AFTER}`,
+  // 12 March 2027; 12MAR2027; March 12, 2027
+  raw`${NO_GROUP_BEFORE}${DAY}\.? ?${MONTH_NAME} ?${YEAR}${NO_GROUP_AFTER}`,
   raw`${MONTH_NAME} ${DAY}, ${YEAR}`,
   // A card's expiry: 09/28
   raw`${MONTH}/(?:${YEAR}|\d\d)${NO_GROUP_AFTER}`,

@@ -7,7 +7,7 @@ import { classifyWords, type SpacedWord } from './classifyWords';
 
 /** Both in letter heights. */
 const MARGIN = 0.25;
-const WIDE_GAP = 2;
+const WIDE_GAP = 3;
 
 function gapBefore(word: OcrBlock, previous: OcrBlock | undefined, page: Size): SpacedWord['gap'] {
   if (previous?.line !== word.line) return '\n';

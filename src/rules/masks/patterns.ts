@@ -19,7 +19,7 @@ const IBAN_START = raw`(?:[A-Za-z]{2}\d\d|[A-Z]{2} \d\d\b)`;
 /** Only a full group can be followed by more on the next line. */
 const IBAN_GAP = raw`(?:[ -]|(?<=\b\w{4})[\t\n])`;
 /** A group of letters alone is a bank's code, unless it comes last: then it is the next word. */
-const IBAN_GROUP = raw`(?:${IBAN_GAP}(?:[A-Z]{4}|[a-z]{4}))?${IBAN_GAP}[A-Z]*\d[A-Z\d]*`;
+const IBAN_GROUP = raw`(?:${IBAN_GAP}(?:[A-Z]{4}|[a-z]{4}|[A-Z]))?${IBAN_GAP}[A-Z]*\d[A-Z\d]*`;
 const UNSPACED_IBAN = /\b[A-Z]{2}\d\d[A-Z\d]{10,30}\b/gi;
 const SPACED_IBAN = new RegExp(raw`\b${IBAN_START}[A-Z\d]{0,4}(?:${IBAN_GROUP}){1,8}`, 'g');
 const MIN_SPACED_IBAN_DIGITS = 10;
@@ -31,14 +31,19 @@ function findIbans(text: string): SensitiveSpan[] {
   return [...findSpans(text, UNSPACED_IBAN), ...spaced].map((span) => ({ ...span, kind: 'iban' }));
 }
 
-const MISREAD = raw`[^\s.,:/-]`;
-const CARD_GROUP = raw`(?:${MISREAD}\d{3}|\d${MISREAD}\d\d|\d\d${MISREAD}\d|\d{3}${MISREAD})`;
-const CARD_GAP = raw`[\s.,:-]{1,3}`;
+/** Four digits, of which one may have been misread. */
+const CARD_GROUP = raw`(?:\S\d\d\d|\d\S\d\d|\d\d\S\d|\d\d\d\S)`;
+const CARD_GAP = raw`\W{1,3}`;
+/** What follows the first group, on cards of 16 or more digits, of 13, and of 14 or 15. */
+const CARD_LAYOUTS = [
+  raw`(?:${CARD_GAP}${CARD_GROUP}){3,}`,
+  raw`(?:${CARD_GAP}${CARD_GROUP}){2}${CARD_GAP}\d`,
+  raw`${CARD_GAP}\d{6}${CARD_GAP}\d{4,5}`,
+];
 /** No issuer's numbers start like this, and most years and totals do. */
 const NOT_AN_ISSUER = '[01789]|20';
 const CARD_SHAPE = new RegExp(
-  raw`(?<!\d)(?!${NOT_AN_ISSUER})${CARD_GROUP}` +
-    raw`(?:(?:${CARD_GAP}${CARD_GROUP}){3,}|${CARD_GAP}\d{6}${CARD_GAP}\d{4,5})(?![.,]?\d)`,
+  raw`(?<!\d[.,/]?)(?!${NOT_AN_ISSUER})${CARD_GROUP}(?:${CARD_LAYOUTS.join('|')})(?![.,]?\d)`,
   'g',
 );
 const MAX_MISREADS = 2;
@@ -46,7 +51,7 @@ const MAX_MISREADS = 2;
 /** By layout alone: a misread digit fails the Luhn check, and groups may be stacked or far apart. */
 function findCardShapes(text: string): SensitiveSpan[] {
   return findSpans(text, CARD_SHAPE)
-    .filter((span) => span.text.replace(/[\d\s.,:-]/g, '').length <= MAX_MISREADS)
+    .filter((span) => span.text.replace(/\d|[.,:]?[\s-]/g, '').length <= MAX_MISREADS)
     .map((span) => ({ ...span, kind: 'card' }));
 }
 

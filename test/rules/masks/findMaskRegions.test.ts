@@ -28,6 +28,7 @@ test.each([
   ['iban', 'gb29 nwbk 6016 1331 9268 19'],
   ['iban', 'FR14 2004 1010 0505 0001 3M02 606'],
   ['iban', 'MT84 MALT 0110 0001 2345 MTLC AST0 01S'],
+  ['iban', 'IT60 X 05428 11101 000000123456'],
   ['iban', 'NL91ABNA0417164300'],
   ['iban', 'AB12CDEFGHIJKL'],
   ['idnum', '123456789'],
@@ -49,6 +50,8 @@ test.each([
   ['phone', '555-0142'],
   ['phone', '01.23.45.67.89'],
   ['phone', '22 33 44 55'],
+  ['phone', '0475 26.05.10'],
+  ['phone', '(03) 1966 2071'],
 ])('the %s %s is masked, and the words around it are not', (kind, number) => {
   expect(regionsIn(`Please use ${number} from today`)).toMatchObject([
     { kind, matchedText: number },
@@ -64,6 +67,8 @@ test.each([
   '10 March 2027\n10115 Berlin',
   '2024 2025 2026 2027',
   'Season 2026-2027',
+  '2027年12月10日14時30分',
+  '12AUG1974',
   '09:00-17:30 10:00-14:00',
   '1.50 2.50 3.50 4.50',
   '2 1250.00 2500.00',
@@ -77,7 +82,7 @@ test.each([
   '$100 $200 $300 $400',
   '12500\n13750\n26250',
   '1200\n1500\n3000\n5700',
-  'Chairs     12     1500     18000',
+  'Chairs       12       1500       18000',
   'ISO9001 and COVID-19',
 ])('the everyday numbers in %j are not masked', (text) => {
   expect(maskedIn(text)).toBe('');
@@ -89,10 +94,11 @@ test.each([
   ['a line break without any gap', 'Number 12345\n6789 thanks', '12345 6789'],
   ['a line break in an IBAN', 'Pay GB29 NWBK\n6016 1331 9268 19', 'GB29 NWBK 6016 1331 9268 19'],
   ['groups stacked on a card', '4111\n1111\n1111\n1111', '4111 1111 1111 1111'],
-  ['groups far apart', '4111     1111     1111     1111', '4111 1111 1111 1111'],
-  ['a group that was not recognised', '4111 1111      1111', '4111 1111 1111'],
+  ['groups far apart', '4111       1111       1111       1111', '4111 1111 1111 1111'],
+  ['the far groups of a short card', '4222       2222       2222       2', '4222 2222 2222 2'],
+  ['a group that was not recognised', '4111 1111       1111', '4111 1111 1111'],
   ['gaps in the wrong places', '41 11111 1 1111111 1', '41 11111 1 1111111 1'],
-  ['the boxes of a form', [...'123456789'].join('     '), '1 2 3 4 5 6 7 8 9'],
+  ['the boxes of a form', [...'123456789'].join('       '), '1 2 3 4 5 6 7 8 9'],
 ])('a number is found across %s', (_, text, number) => {
   expect(maskedIn(text)).toBe(number);
 });
@@ -105,12 +111,15 @@ test.each([
   expect(maskedIn(text)).toBe('4111 1111 1111 1111');
 });
 
-test.each(['4lll llll llll llll', '55OO OOOO OOOO OOO4', '4111, 1111. 1111 1111'])(
-  'a card number misread as %s is masked',
-  (number) => {
-    expect(maskedIn(`Visa ${number}`)).toBe(number);
-  },
-);
+test.each([
+  '4lll llll llll llll',
+  '55OO OOOO OOOO OOO4',
+  '4111, 1111. 1111 1111',
+  '4111 1:11 1111 1111',
+  '4111 © 1111 1111 1111',
+])('a card number misread as %s is masked', (number) => {
+  expect(maskedIn(`Visa ${number}`)).toBe(number);
+});
 
 test.each([
   ['Arabic', '٤١١١ ١١١١ ١١١١ ١١١١'],
@@ -119,6 +128,10 @@ test.each([
   ['full-width', '０３ー１２３４ー５６７８'],
 ])('a number in %s digits is masked', (_, number) => {
   expect(maskedIn(number)).toBe(number);
+});
+
+test('a word that only starts like a currency does not make a number an amount', () => {
+  expect(maskedIn('241 798 730 Europe')).toBe('241 798 730');
 });
 
 test('a short number is masked when it is labelled as a phone number', () => {
