@@ -1,7 +1,12 @@
 import type { Database } from '@/db/Database';
-import { listFilesOfDocument, listFoldersToSweep, markFoldersSwept } from '@/db/storedFiles';
+import {
+  hasDocuments,
+  listFilesOfDocument,
+  listFoldersToSweep,
+  markFoldersSwept,
+} from '@/db/storedFiles';
 import { filesOfDraft, type Draft } from '@/model/draft';
-import { documentFolder } from '@/model/paths';
+import { documentFolder, DOCUMENTS_FOLDER } from '@/model/paths';
 import type { Files } from '@/services/Files';
 
 /** Keeps launch quick after a sync of thousands of documents. The rest wait for later launches. */
@@ -22,6 +27,9 @@ export async function sweepOrphans(db: Database, files: Files, draft: Draft | nu
       if (!wanted.has(path)) await files.remove(path);
     }
   }
+
+  // Delete all data erases the list of folders too, so a kill during it leaves no other trace.
+  if (!draft && !(await hasDocuments(db))) await files.remove(DOCUMENTS_FOLDER);
 
   const documentIds = await listFoldersToSweep(db, FOLDERS_PER_LAUNCH);
   if (draft) documentIds.push(draft.documentId);

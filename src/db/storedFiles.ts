@@ -13,6 +13,11 @@ export async function listFilesOfDocument(reader: Reader, documentId: string): P
   return [...pdfs, ...images].flatMap((row) => Object.values(row)).filter((path) => path !== null);
 }
 
+export async function hasDocuments(reader: Reader): Promise<boolean> {
+  const rows = await reader.all('SELECT 1 FROM documents LIMIT 1');
+  return rows.length > 0;
+}
+
 /** Document ids, the latest first. */
 export async function listFoldersToSweep(reader: Reader, limit: number): Promise<string[]> {
   const rows = await reader.all<{ documentId: string }>(

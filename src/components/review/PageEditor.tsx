@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { flagsOf } from '@/capture/pageFlags';
 import { Button, EditorHeader, Screen } from '@/components/ui';
@@ -61,57 +62,61 @@ export function PageEditor({ draft, onSave }: { draft: Draft; onSave(): void }) 
     if (await actions.crop(corners)) closePanel();
   }
 
-  if (panel === 'crop' && page.screenCopyPath && page.corners) {
-    return (
-      <CropEditor
-        key={page.id}
-        photoPath={page.screenCopyPath}
-        initialCorners={page.corners}
-        onDone={crop}
-        onCancel={closePanel}
-      />
-    );
-  }
-
   return (
-    <Screen>
-      <EditorHeader
-        title={titleOf(draft, index)}
-        onClose={goBack}
-        action={{ label: 'Save', onPress: onSave }}
-      />
-      <FlagBanner flags={flags} index={index} onShow={show} />
-      <PageStage page={page} onSwipe={(step) => show(index + step)}>
-        {offersToAll('filter') && (
-          <Button
-            compact
-            label={`Apply ${FILTER_NAMES[page.filter]} to all`}
-            onPress={actions.applyFilterToAll}
+    <>
+      <View aria-hidden={panel === 'crop'} style={styles.fill}>
+        <Screen>
+          <EditorHeader
+            title={titleOf(draft, index)}
+            onClose={goBack}
+            action={{ label: 'Save', onPress: onSave }}
           />
-        )}
-        {offersToAll('rotation') && (
-          <Button compact label="Apply rotation to all" onPress={actions.applyRotationToAll} />
-        )}
-      </PageStage>
-      <PageStrip
-        pages={pages}
-        flags={flags}
-        indexInView={index}
-        onShow={show}
-        onAdd={actions.addPages}
-      />
-      <FilterPicker chosen={page.filter} onChoose={chooseFilter} />
-      <PageTools
-        canCrop={page.screenCopyPath !== null && page.corners !== null}
-        onCrop={() => setPanel('crop')}
-        onRotate={rotate}
-        onRetake={actions.retake}
-        onDelete={actions.remove}
-        onMore={() => setPanel('more')}
-      />
+          <FlagBanner flags={flags} index={index} onShow={show} />
+          <PageStage page={page} onSwipe={(step) => show(index + step)}>
+            {offersToAll('filter') && (
+              <Button
+                compact
+                label={`Apply ${FILTER_NAMES[page.filter]} to all`}
+                onPress={actions.applyFilterToAll}
+              />
+            )}
+            {offersToAll('rotation') && (
+              <Button compact label="Apply rotation to all" onPress={actions.applyRotationToAll} />
+            )}
+          </PageStage>
+          <PageStrip
+            pages={pages}
+            flags={flags}
+            indexInView={index}
+            onShow={show}
+            onAdd={actions.addPages}
+          />
+          <FilterPicker chosen={page.filter} onChoose={chooseFilter} />
+          <PageTools
+            canCrop={page.screenCopyPath !== null && page.corners !== null}
+            onCrop={() => setPanel('crop')}
+            onRotate={rotate}
+            onRetake={actions.retake}
+            onDelete={actions.remove}
+            onMore={() => setPanel('more')}
+          />
+        </Screen>
+      </View>
+      {panel === 'crop' && page.screenCopyPath && page.corners && (
+        <View style={StyleSheet.absoluteFill}>
+          <CropEditor
+            photoPath={page.screenCopyPath}
+            initialCorners={page.corners}
+            onDone={crop}
+            onCancel={closePanel}
+          />
+        </View>
+      )}
       {panel === 'more' && (
         <MoreSheet index={index} pageCount={pages.length} actions={actions} onClose={closePanel} />
       )}
-    </Screen>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

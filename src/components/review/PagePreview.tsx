@@ -48,7 +48,7 @@ export function PagePreview({ page, label, size }: PagePreviewProps) {
         <Image
           source={{ uri }}
           accessible
-          alt={label}
+          accessibilityLabel={label}
           cachePolicy="none"
           contentFit="contain"
           style={size}

@@ -12,13 +12,16 @@ export interface Saving {
 
 /** `saving` is null until Save is tapped, and again if it fails, which leaves the draft as it was. */
 export function useSave() {
-  const { scanStore } = useApp();
+  const { scanStore, processingStore } = useApp();
   const attempt = useAttempt();
   const [saving, setSaving] = useState<Saving | null>(null);
 
   async function save(draft: Draft): Promise<void> {
     setSaving({ draft, isStored: false });
+    // Full-size work would come between Save's own steps, and keep the user from going on.
+    const releaseQueue = processingStore.getState().hold();
     const isStored = await attempt(scanStore.getState().save);
+    releaseQueue();
     setSaving(isStored ? { draft, isStored } : null);
   }
 

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -33,6 +33,7 @@ interface PageStripProps {
 
 export function PageStrip({ pages, flags, indexInView, onShow, onAdd }: PageStripProps) {
   const colours = useColours();
+  const { width } = useWindowDimensions();
   const attempt = useAttempt();
   const { movePage } = useApp().scanStore.getState();
   const [liftedId, setLiftedId] = useState<string | null>(null);
@@ -57,8 +58,9 @@ export function PageStrip({ pages, flags, indexInView, onShow, onAdd }: PageStri
   const followFinger = useAnimatedStyle(() => ({ transform: [{ translateX: fingerX.get() }] }));
 
   useEffect(() => {
-    list.current?.scrollToIndex({ index: indexInView, viewPosition: 0.5 });
-  }, [list, indexInView]);
+    const centre = STRIP_MARGIN + indexInView * SLOT_WIDTH + TILE.width / 2;
+    list.current?.scrollToOffset({ offset: Math.max(0, centre - width / 2) });
+  }, [list, indexInView, width]);
 
   return (
     <GestureDetector gesture={gesture}>
