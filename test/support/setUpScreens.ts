@@ -26,8 +26,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useFrameCallback: () => ({ setActive: () => {} }),
-}));
+// expo-router's testing library installs Reanimated's own mock. That lacks useFrameCallback, and
+// forgets a shared value at every render.
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = jest.requireActual('react');
+  const { useSharedValue: makeValue, ...mock } = jest.requireActual('react-native-reanimated/mock');
+  return {
+    ...mock,
+    useFrameCallback: () => ({ setActive: () => {} }),
+    useSharedValue: (initial: unknown) => useState(() => makeValue(initial))[0],
+  };
+});
