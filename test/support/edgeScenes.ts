@@ -3,7 +3,7 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import { disposing } from '@/imaging/disposing';
 import type { GreyImage } from '@/imaging/GreyImage';
 import { drawStretched, imageFromRgba, paintImage, readRgba, resizeImage } from '@/imaging/images';
-import { homographyOnto, inPixels, mapCorners } from '@/imaging/perspective';
+import { distance, homographyOnto, inPixels, mapCorners } from '@/imaging/perspective';
 import type { SkiaApi } from '@/imaging/skia';
 import { FULL_FRAME, type Box, type Corners, type Size } from '@/model/geometry';
 
@@ -22,7 +22,7 @@ export interface Pose {
   yaw?: number;
   roll?: number;
   /** Millimetres from the lens, and down from the middle of the view. */
-  distance?: number;
+  range?: number;
   drop?: number;
   /** As a share of the photo's long side. */
   focalLength?: number;
@@ -30,7 +30,7 @@ export interface Pose {
 
 /** Where a pinhole camera sees the corners of an A4 sheet. */
 export function a4Corners(pose: Pose, photo: Size = SMALL_PHOTO): Corners {
-  const { pitch = 0, yaw = 0, roll = 0, distance = 330, drop = 0, focalLength = 0.75 } = pose;
+  const { pitch = 0, yaw = 0, roll = 0, range = 330, drop = 0, focalLength = 0.75 } = pose;
   const turn = (a: number, b: number, degrees: number) => {
     const angle = (degrees * Math.PI) / 180;
     return [a * Math.cos(angle) - b * Math.sin(angle), a * Math.sin(angle) + b * Math.cos(angle)];
@@ -39,7 +39,7 @@ export function a4Corners(pose: Pose, photo: Size = SMALL_PHOTO): Corners {
     const [flatX, flatY] = turn((corner.x - 0.5) * A4.width, (corner.y - 0.5) * A4.height, roll);
     const [y, pitchedZ] = turn(flatY, 0, -pitch);
     const [x, z] = turn(flatX, pitchedZ, yaw);
-    const scale = (focalLength * Math.max(photo.width, photo.height)) / (distance + z);
+    const scale = (focalLength * Math.max(photo.width, photo.height)) / (range + z);
     return { x: 0.5 + (x * scale) / photo.width, y: 0.5 + ((y + drop) * scale) / photo.height };
   });
 }
@@ -94,6 +94,7 @@ export function photographSheet(skia: SkiaApi, scene: DeskScene): SkImage {
     drawDesk(skia, canvas, size, desk);
     if (!corners) return;
     canvas.concat(homographyOnto(inPixels(corners, size)));
+    canvas.scale(1 / A4.width, 1 / A4.height);
     fillBox(skia, canvas, { x: 0, y: 0, w: A4.width, h: A4.height }, '#e6e6e0');
     drawPrint(skia, canvas, { x: 22, y: 28, w: 166, h: 240 });
     decorate?.(canvas);
@@ -105,4 +106,22 @@ export function liveFrameOf(skia: SkiaApi, photo: SkImage): GreyImage {
   const size = { width: 240, height: 320 };
   const rgba = disposing((own) => readRgba(own(resizeImage(skia, photo, size))));
   return { ...size, pixels: rgba.filter((_, byte) => byte % 4 === 1) };
+}
+
+/** The range of the green channel within a box that is given from 0 to 1. */
+export function tonesWithin(image: SkImage, { x, y, w, h }: Box) {
+  const rgba = readRgba(image);
+  const [width, height] = [image.width(), image.height()];
+  const tones = new Set<number>();
+  for (let row = Math.floor(y * height); row < Math.min(1, y + h) * height; row++) {
+    for (let column = Math.floor(x * width); column < Math.min(1, x + w) * width; column++) {
+      tones.add(rgba[4 * (row * width + column) + 1]);
+    }
+  }
+  return { darkest: Math.min(...tones), lightest: Math.max(...tones) };
+}
+
+/** How far the worst corner is from where it should be, as a share of the picture. */
+export function worstError(found: Corners | null, truth: Corners): number {
+  return Math.max(...truth.map((corner, at) => (found ? distance(corner, found[at]) : Infinity)));
 }

@@ -12,7 +12,8 @@ import { fromTopLeft } from './fromTopLeft';
 import { isScreenshotOrScan } from './isScreenshotOrScan';
 import { inputFromFrame } from './modelInput';
 import { openUnseenSides } from './openUnseenSides';
-import { readPage, type PageGuess } from './readPage';
+import type { PageGuess } from './PageGuess';
+import { readPage } from './readPage';
 import { searchPhoto } from './searchPhoto';
 import { seenSides } from './seenSides';
 

@@ -10,6 +10,8 @@ const WIDE_REACH = 0.06;
 const NARROW_REACH = 0.03;
 const SAMPLE_SPACING = 0.0075;
 const TOLERANCES = [0.1, 0.04, 0.02, 0.02, 0.02];
+/** What even a till receipt leaves unprinted. */
+const BLANK_MARGIN = 0.02;
 
 const PROBES_A_SIDE = 32;
 /** Probes keep away from the corners, where the next side's ridge runs. */
@@ -19,7 +21,8 @@ const PROBE_PLACES = Array.from(
 );
 /** Fewer than this say too little about a side. */
 const MIN_PROBES = 7;
-const CLEAR_RIDGE = 0.3;
+const FAINT_RIDGE = 0.3;
+const SURE_RIDGE = 0.7;
 const SAMPLES_BESIDE_PEAK = 2;
 
 /** The middle and height of the outline map's ridge, on a short line across a side. */
@@ -55,14 +58,23 @@ function traceRidge(maps: PageMaps, side: Side, reach: number) {
 
 function fitSide(maps: PageMaps, side: Side, reach: number): Side {
   const ridge = traceRidge(maps, side, reach);
-  const clear = ridge.filter(({ height }) => height > CLEAR_RIDGE);
-  return clear.length < MIN_PROBES ? side : shiftSide(side, fitLine(ridge, TOLERANCES));
+  const seen = ridge.filter(({ height }) => height > FAINT_RIDGE);
+  return seen.length < MIN_PROBES ? side : shiftSide(side, fitLine(ridge, TOLERANCES));
 }
 
 /** Moves each side onto the outline map's ridge. One without, as on the frame's border, stays. */
 export function fitToOutline(maps: PageMaps, rough: Corners): Corners {
   const nearer = moveSides(rough, (side) => fitSide(maps, side, WIDE_REACH));
   return moveSides(nearer, (side) => fitSide(maps, side, NARROW_REACH));
+}
+
+/** Moves a side out where the paper bows so far past it that the crop would cut into the print. */
+export function coverBulges(maps: PageMaps, corners: Corners): Corners {
+  return moveSides(corners, (side) => {
+    const ridge = traceRidge(maps, side, WIDE_REACH).filter(({ height }) => height > SURE_RIDGE);
+    const excess = Math.max(0, ...ridge.map(({ offset }) => offset - BLANK_MARGIN));
+    return shiftSide(side, { start: excess, end: excess });
+  });
 }
 
 /** How plainly the model sees an edge along the visible part of a side, from 0 to 1. */

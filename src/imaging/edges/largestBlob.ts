@@ -1,7 +1,7 @@
 import { LAYER, LAYER_COUNT, MAP_SIDE, type PageMaps } from './pageMaps';
 
-/** Page minus outline must pass this. Subtracting the outline parts a page from its neighbours. */
-const PAGE_LEVEL = 0.6;
+/** Anything under a fiftieth of the map is a speck. */
+const MIN_CELLS = (MAP_SIDE * MAP_SIDE) / 50;
 
 /** A connected patch of cells that the model takes for page. */
 export interface Blob {
@@ -10,12 +10,13 @@ export interface Blob {
   confidence: number;
 }
 
-function markPageCells(maps: PageMaps): Uint8Array {
+/** Subtracting the outline parts a page from any paper that touches it. */
+function markPageCells(maps: PageMaps, level: number): Uint8Array {
   const { page, outline } = LAYER;
   const stride = LAYER_COUNT;
   const marks = new Uint8Array(MAP_SIDE * MAP_SIDE);
   for (let cell = 0, at = 0; cell < marks.length; cell++, at += stride) {
-    if (maps[at + page] - maps[at + outline] > PAGE_LEVEL) marks[cell] = 1;
+    if (maps[at + page] - maps[at + outline] > level) marks[cell] = 1;
   }
   return marks;
 }
@@ -41,14 +42,14 @@ function takeConnected(marks: Uint8Array, start: number): number[] {
   return cells;
 }
 
-export function largestBlob(maps: PageMaps): Blob | null {
-  const marks = markPageCells(maps);
+export function largestBlob(maps: PageMaps, level: number): Blob | null {
+  const marks = markPageCells(maps, level);
   let cells: number[] = [];
   for (let start = marks.indexOf(1); start >= 0; start = marks.indexOf(1, start)) {
     const connected = takeConnected(marks, start);
     if (connected.length > cells.length) cells = connected;
   }
-  if (cells.length === 0) return null;
+  if (cells.length < MIN_CELLS) return null;
 
   const total = cells.reduce((sum, cell) => sum + maps[cell * LAYER_COUNT + LAYER.page], 0);
   return { cells, confidence: total / cells.length };

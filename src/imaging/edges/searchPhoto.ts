@@ -5,10 +5,12 @@ import type { ModelRunner } from '@/services/ModelRunner';
 
 import { areaOf, homographyOnto, mapCorners, project, startingAt } from '../perspective';
 import type { SkiaApi } from '../skia';
+import { clarityOf, coverBulges } from './fitToOutline';
+import { sidesOf } from './lines';
 import { inputFromPhoto } from './modelInput';
-import { readPage, type PageGuess } from './readPage';
+import { CLARITY, type PageGuess } from './PageGuess';
+import { readPage } from './readPage';
 import { runBothWays } from './runBothWays';
-import { CLARITY } from './seenSides';
 
 /** How much of its surroundings a closer look shows, as a share of the page on each side. */
 const MARGIN = 0.2;
@@ -40,10 +42,15 @@ export async function searchPhoto(
   photo: SkImage,
 ): Promise<PageGuess | null> {
   async function lookAt(view: Corners): Promise<PageGuess | null> {
-    const guess = readPage(await runBothWays(model, inputFromPhoto(skia, photo, view)));
-    if (!guess) return null;
+    const maps = await runBothWays(model, inputFromPhoto(skia, photo, view));
+    const page = readPage(maps);
+    if (!page) return null;
     const toPhoto = homographyOnto(view);
-    return { ...guess, corners: mapCorners(guess.corners, (corner) => project(toPhoto, corner)) };
+    return {
+      corners: mapCorners(coverBulges(maps, page.corners), (corner) => project(toPhoto, corner)),
+      isSure: page.isSure,
+      clarity: sidesOf(page.corners).map((side) => clarityOf(maps, side)),
+    };
   }
 
   async function lookCloser(expected: Corners): Promise<PageGuess | null> {

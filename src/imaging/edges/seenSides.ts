@@ -1,8 +1,5 @@
 import { areaOf } from '../perspective';
-import type { PageGuess } from './readPage';
-
-/** Real edges score about 0.8, and those that the model imagines around print about 0.4. */
-export const CLARITY = { clear: 0.65, fair: 0.5, faint: 0.25 };
+import { CLARITY, type PageGuess } from './PageGuess';
 
 /** The print on a sheet that fills the photo covers at least this share of it. */
 const MIN_PRINTED_AREA = 0.25;
