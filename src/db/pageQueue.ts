@@ -4,6 +4,7 @@ import type { Page, PageStage } from '@/model/page';
 import type { Reader, Transaction } from './Database';
 import { editDocument } from './documents';
 import { getPage, updatePage } from './pages';
+import { markFolderToSweep } from './storedFiles';
 
 /** One piece of work for the page queue, and when its document last changed. */
 export type Step = { documentId: string; updatedAt: number } & (
@@ -30,6 +31,18 @@ export function listSteps(reader: Reader): Promise<Step[]> {
     FROM (SELECT * FROM waitingPages UNION ALL SELECT * FROM waitingPdfs)
     JOIN documents ON documents.id = documentId
     ORDER BY kind = 'toRender' DESC, createdAt DESC, documentId, position`);
+}
+
+/** Leaves a trace of a step, in case the app dies during it, and returns which attempt this is. */
+export async function beginStep(transaction: Transaction, step: Step): Promise<number> {
+  await markFolderToSweep(transaction, step.documentId);
+  const [row] = await transaction.all<{ attempts: number }>(
+    `INSERT INTO unfinishedSteps (pageId, attempts) SELECT id, 1 FROM pages WHERE id = ?
+     ON CONFLICT DO UPDATE SET attempts = attempts + 1
+     RETURNING attempts`,
+    [step.pageId],
+  );
+  return row?.attempts ?? 1;
 }
 
 /** A document's state follows from the stages of its pages. */
@@ -60,6 +73,7 @@ export async function advancePage(
   changes: Partial<Page>,
   now: number,
 ): Promise<boolean> {
+  await transaction.run('DELETE FROM unfinishedSteps WHERE pageId = ?', [page.id]);
   const stored = await getPage(transaction, page.id);
   if (JSON.stringify(stored) !== JSON.stringify(page)) return false;
   await updatePage(transaction, { ...page, ...changes });

@@ -1,7 +1,7 @@
 import { coalesce } from '@/async/coalesce';
 import { yieldToScreen } from '@/async/yieldToScreen';
 import { getDocument } from '@/db/documents';
-import { advancePage, listSteps, type Step } from '@/db/pageQueue';
+import { advancePage, beginStep, listSteps, type Step } from '@/db/pageQueue';
 import { getPage } from '@/db/pages';
 import { onReturnToApp } from '@/services/Lifecycle';
 
@@ -31,6 +31,9 @@ export interface QueueEvents {
   onStalled(documentId: string, error: unknown): void;
 }
 
+/** A page that crashes the app would otherwise do so again at every launch. */
+const MOST_ATTEMPTS = 3;
+
 const PAGE_STEPS = {
   toRender: { run: renderStep, failedStage: 'renderFailed' },
   toRead: { run: readStep, failedStage: 'readFailed' },
@@ -52,12 +55,14 @@ export function startPageQueue(context: QueueContext, events: QueueEvents): Page
   const mayWork = () => holds.size === 0 && !isInBackground();
 
   async function runStep(step: Step): Promise<void> {
+    const attempt = await db.writeQuietly((transaction) => beginStep(transaction, step));
     if (step.kind === 'toWritePdf') return pdfStep(context, step);
 
     const page = await getPage(db, step.pageId);
     if (page?.stage !== step.kind) return;
     const { run, failedStage: stage } = PAGE_STEPS[step.kind];
     try {
+      if (attempt > MOST_ATTEMPTS) throw new Error('The app keeps dying on this page.');
       await run(context, page);
     } catch (error) {
       // The system takes the GPU from an app in the background, which is not the page's fault.

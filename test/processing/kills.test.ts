@@ -1,11 +1,12 @@
 import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
+import { openApp } from '@/store/openApp';
 
 import { layOutWords } from '../fakes/ocr';
 import { killAtWrite } from '../support/killAtWrite';
-import { openTestApp, type TestApp } from '../support/testApp';
-import { editPage, expectNoStrayFiles, saveScan } from './savedScan';
+import { launch, openTestApp, settle, type TestApp } from '../support/testApp';
+import { editPage, expectNoStrayFiles, saveScan, stagesOf } from './savedScan';
 
 const TEXT = 'Tulips arrive on Monday morning';
 
@@ -45,4 +46,21 @@ test('after a kill at any write, the next launch finishes the scan and leaves no
   }
 
   expect(kills).toBeGreaterThan(15);
+});
+
+test('a page that crashed the app three times is given up, and the next is read', async () => {
+  const first = await openTestApp();
+  const { services } = first;
+  const { id } = await saveScan(first, 2);
+  for (let launches = 0; launches < 3; launches++) {
+    await new Promise<void>((crash) => {
+      services.ocr.recognise.mockImplementationOnce(() => new Promise(() => crash()));
+      void openApp(services);
+    });
+  }
+
+  const app = await launch(services);
+  await settle(app);
+
+  expect(await stagesOf(app, id)).toEqual(['readFailed', 'done']);
 });

@@ -122,8 +122,11 @@ describe('with an engine that reads at any angle, as Vision does', () => {
     expect(text.turn).toBe(270);
   });
 
-  test('Arabic that runs from right to left is upright', async () => {
-    const words = layOutWords('عقد إيجار شقة رقم 2041 في القاهرة').map((word) => {
+  test.each([
+    ['text', 'عقد إيجار شقة رقم 2041 في القاهرة'],
+    ['table of numbers', 'كشف حساب\n10 20 30 40\n50 60 70 80'],
+  ])('an Arabic %s that runs from right to left is upright', async (_, text) => {
+    const words = layOutWords(text).map((word) => {
       return { ...word, box: { ...word.box, x: 1 - word.box.x - word.box.w } };
     });
 

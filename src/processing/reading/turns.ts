@@ -43,7 +43,7 @@ function turnBetween(first: Box, second: Box): Rotation {
 }
 
 function votesOfLine(line: RecognisedWord[]): Rotation[] {
-  // Numbers and Latin words amid Arabic run against their line, so they have no say.
+  // Latin words amid Arabic run against their line, so they have no say.
   const arabic = line.filter((word) => isRightToLeft(word.text));
   const fromLeft = arabic.length > 0 ? arabic.reverse() : line;
   return fromLeft.slice(1).map((word, index) => turnBetween(fromLeft[index].box, word.box));
@@ -54,7 +54,10 @@ function votesOfLine(line: RecognisedWord[]): Rotation[] {
  * angle, and Tesseract text that runs downwards, so a good reading may be of a turned page.
  */
 export function turnByLineDirection(words: RecognisedWord[]): Rotation {
-  const votes = splitIntoLines(words).flatMap(votesOfLine);
+  // On an Arabic page a row of numbers may be read from either end.
+  const hasArabic = words.some((word) => isRightToLeft(word.text));
+  const voters = hasArabic ? words.filter((word) => !/\p{Nd}/u.test(word.text)) : words;
+  const votes = splitIntoLines(voters).flatMap(votesOfLine);
   const needed = Math.max(FEWEST_VOTES, CLEAR_MAJORITY * votes.length);
   return ROTATIONS.find((turn) => votes.filter((vote) => vote === turn).length >= needed) ?? 0;
 }
