@@ -3,6 +3,8 @@ import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
 
 import type { EncodedImage } from '@/imaging/images';
 
+import { ImageStream } from './ImageStream';
+
 const PNG_SIGNATURE_BYTES = 8;
 /** A chunk is its length, its type, its data and a checksum. All but the data take four bytes. */
 const FIELD_BYTES = 4;
@@ -26,21 +28,17 @@ function deflatedRows(png: Uint8Array): Uint8Array {
 
 /** Puts an image's bytes into the PDF as they are. pdf-lib would decode a PNG, for many seconds. */
 export function embedImage(context: PDFContext, image: EncodedImage): PDFRef {
-  const common = { Type: 'XObject', Subtype: 'Image', Width: image.width, Height: image.height };
-  const stream =
-    image.format === 'jpg'
-      ? context.stream(image.bytes, {
-          ...common,
-          ColorSpace: 'DeviceRGB',
-          BitsPerComponent: 8,
-          Filter: 'DCTDecode',
-        })
-      : context.stream(deflatedRows(image.bytes), {
-          ...common,
+  const { format, bytes, width, height } = image;
+  const encoding =
+    format === 'jpg'
+      ? { ColorSpace: 'DeviceRGB', BitsPerComponent: 8, Filter: 'DCTDecode' }
+      : {
           ColorSpace: 'DeviceGray',
           BitsPerComponent: 1,
           Filter: 'FlateDecode',
-          DecodeParms: { Predictor: PNG_PREDICTOR, BitsPerComponent: 1, Columns: image.width },
-        });
-  return context.register(stream);
+          DecodeParms: { Predictor: PNG_PREDICTOR, BitsPerComponent: 1, Columns: width },
+        };
+  const entries = { Type: 'XObject', Subtype: 'Image', Width: width, Height: height, ...encoding };
+  const data = format === 'jpg' ? bytes : deflatedRows(bytes);
+  return context.register(new ImageStream(context.obj(entries), data));
 }

@@ -1,6 +1,5 @@
 import type { Box } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
-import { unionOf } from '@/rules/boxes';
 import { isRightToLeft, needsSpaceBetween } from '@/rules/scripts';
 import { splitIntoLines } from '@/rules/textLines';
 
@@ -34,22 +33,22 @@ function leftToRight(text: string): string {
  * "Play" for different lines. A slanting line gets several such steps.
  */
 function levelBoxes(boxes: Box[], tolerance: number): Box[] {
-  const steps: { boxes: Box[]; around: Box; tallest: number }[] = [];
+  const steps: { boxes: Box[]; top: number; bottom: number; tallest: number }[] = [];
   for (const box of boxes) {
+    const alone = { boxes: [box], top: box.y, bottom: box.y + box.h, tallest: box.h };
     const step = steps[steps.length - 1];
     const joined = step && {
       boxes: [...step.boxes, box],
-      around: unionOf([step.around, box]),
-      tallest: Math.max(step.tallest, box.h),
+      top: Math.min(step.top, alone.top),
+      bottom: Math.max(step.bottom, alone.bottom),
+      tallest: Math.max(step.tallest, alone.tallest),
     };
-    if (joined && joined.around.h <= tolerance * joined.tallest) {
-      steps[steps.length - 1] = joined;
-    } else {
-      steps.push({ boxes: [box], around: box, tallest: box.h });
-    }
+    const isLevel = joined && joined.bottom - joined.top <= tolerance * joined.tallest;
+    if (isLevel) steps[steps.length - 1] = joined;
+    else steps.push(alone);
   }
   return steps.flatMap((step) =>
-    step.boxes.map(({ x, w }) => ({ x, w, y: step.around.y, h: step.around.h })),
+    step.boxes.map(({ x, w }) => ({ x, w, y: step.top, h: step.bottom - step.top })),
   );
 }
 
