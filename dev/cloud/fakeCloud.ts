@@ -88,11 +88,8 @@ export function createFakeCloud(remote: Files, device: Device): FakeCloud {
         updatedAt: device.clock.now(),
       };
       const version = { ...latest.version, id, edit: id };
-      await store.push(documentId, {
-        ...latest,
-        version,
-        content: { ...latest.content, document },
-      });
+      const rival = { ...latest, version, content: { ...latest.content, document } };
+      await store.push(documentId, rival, () => true);
       return;
     }
   }

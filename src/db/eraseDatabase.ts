@@ -13,11 +13,10 @@ async function dropEverything(transaction: Transaction): Promise<void> {
   await transaction.exec('PRAGMA user_version = 0');
 }
 
-/** Leaves the database as on a fresh install, with no trace of the old rows in its file. */
-export async function eraseDatabase(db: Database): Promise<void> {
-  await db.write(async (transaction) => {
+/** Leaves the tables as on a fresh install. `compact` then takes the old rows out of the file. */
+export function eraseDatabase(db: Database): Promise<void> {
+  return db.write(async (transaction) => {
     await dropEverything(transaction);
     await migrate(transaction);
   });
-  await db.compact();
 }

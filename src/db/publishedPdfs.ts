@@ -4,13 +4,14 @@ export interface PdfToPublish {
   id: string;
   title: string;
   pdfPath: string;
-  /** 1 if this device has put an earlier PDF of the document in the cloud. */
-  replacesOwn: number;
+  updatedAt: number;
+  /** 1 if the folder's PDF shows these same pages, so that only its name is in doubt. */
+  hasSamePages: number | null;
 }
 
 const PUBLIC_DOCUMENTS = `
-  SELECT documents.id, title, pdfPath FROM documents JOIN vaults ON vaults.id = vaultId
-  WHERE deletedAt IS NULL AND NOT locked`;
+  SELECT id, title, pdfPath, updatedAt FROM documents
+  WHERE deletedAt IS NULL AND vaultId NOT IN (SELECT id FROM vaults WHERE locked)`;
 
 /** Those that are locked away, in the trash or purged. */
 export async function listPrivateDocumentIds(reader: Reader): Promise<string[]> {
@@ -20,28 +21,49 @@ export async function listPrivateDocumentIds(reader: Reader): Promise<string[]> 
 }
 
 /** One at a time, so that a vault that is locked halfway through stops its PDFs at once. */
-export async function nextPdfToPublish(reader: Reader): Promise<PdfToPublish | undefined> {
+export async function nextPdfToPublish(
+  reader: Reader,
+  afterId = '',
+): Promise<PdfToPublish | undefined> {
   const [next] = await reader.all<PdfToPublish>(
-    `SELECT wanted.*, sent.id IS NOT NULL AS replacesOwn
+    `SELECT wanted.*,
+            sent.pdfPath = wanted.pdfPath OR sent.updatedAt = wanted.updatedAt AS hasSamePages
      FROM (${PUBLIC_DOCUMENTS}) AS wanted
      JOIN syncRecords ON syncRecords.id = wanted.id
      LEFT JOIN publishedPdfs AS sent ON sent.id = wanted.id
-     WHERE wanted.pdfPath IS NOT NULL
+     WHERE wanted.id > ? AND wanted.pdfPath IS NOT NULL
        AND (sent.title, sent.pdfPath) IS NOT (wanted.title, wanted.pdfPath)
-     LIMIT 1`,
+     ORDER BY wanted.id LIMIT 1`,
+    [afterId],
   );
   return next;
 }
 
 export function markPdfPublished(transaction: Transaction, pdf: PdfToPublish): Promise<void> {
   return transaction.run(
-    'REPLACE INTO publishedPdfs (id, title, pdfPath) SELECT id, ?, ? FROM documents WHERE id = ?',
-    [pdf.title, pdf.pdfPath, pdf.id],
+    `REPLACE INTO publishedPdfs (id, updatedAt, pdfPath, title)
+     SELECT id, ?, ?, ? FROM documents WHERE id = ?`,
+    [pdf.updatedAt, pdf.pdfPath, pdf.title, pdf.id],
   );
 }
 
-export function markPdfsUnpublished(transaction: Transaction, ids: string[]): Promise<void> {
-  return transaction.run('DELETE FROM publishedPdfs WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
-  ]);
+/** For a document that is new on this device, whose PDF the device that sent it uploads. */
+export function markPdfPublishedElsewhere(transaction: Transaction, id: string): Promise<void> {
+  return transaction.run(
+    'REPLACE INTO publishedPdfs (id, updatedAt) SELECT id, updatedAt FROM documents WHERE id = ?',
+    [id],
+  );
+}
+
+/** These are uploaded again if the folder turns out to lack them. */
+export function markPdfsToCheck(transaction: Transaction, ids: string[]): Promise<void> {
+  return transaction.run(
+    'UPDATE publishedPdfs SET title = NULL WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+}
+
+/** It is uploaded again, whatever the folder holds. */
+export function markPdfUnpublished(transaction: Transaction, id: string): Promise<void> {
+  return transaction.run('DELETE FROM publishedPdfs WHERE id = ?', [id]);
 }

@@ -66,8 +66,7 @@ export async function listHeldVersions(reader: Reader): Promise<Map<string, Vers
 export async function listDocumentsToSend(reader: Reader): Promise<string[]> {
   const rows = await reader.all<{ id: string }>(
     `SELECT id FROM documents FULL JOIN syncRecords USING (id)
-     WHERE (NOT pushed OR stamp IS NOT coalesce(CAST(updatedAt AS TEXT), ?))
-       AND id != ? AND id NOT IN (${BUSY_DOCUMENT_IDS})
+     WHERE (NOT pushed OR stamp IS NOT coalesce(CAST(updatedAt AS TEXT), ?)) AND id != ?
      ORDER BY json_array_length(version, '$.ancestors')`,
     [PURGED_STAMP, LIBRARY_BUNDLE_ID],
   );

@@ -1,7 +1,10 @@
 import type { Bundle, Version } from '@/model/bundle';
 
 /** Why a bundle was passed over. None of these stops the others from syncing. */
-export type SyncProblem = 'waiting' | 'damaged' | 'tooNew' | 'missingImage';
+export type SyncProblem = 'waiting' | 'busy' | 'damaged' | 'tooNew' | 'missingImage';
+
+/** Asked before each image. A transfer that it stops ends as "waiting". */
+export type MayGoOn = () => boolean;
 
 export interface CloudChanges {
   /** Bundles with a version that this device has not seen. */
@@ -19,17 +22,13 @@ export interface SyncStore {
   status(): Promise<'available' | 'unavailable'>;
 
   /** Uploads the images that the cloud lacks, then the bundle, then removes what it replaces. */
-  push(documentId: string, bundle: Bundle): Promise<SyncProblem | null>;
+  push(documentId: string, bundle: Bundle, mayGoOn: MayGoOn): Promise<SyncProblem | null>;
   /** Compares the cloud with the versions that this device has. It transfers no bundle. */
   pull(since: Map<string, Version>): Promise<CloudChanges>;
   /** The latest versions of one bundle. More than one is a conflict. */
   resolve(documentId: string): Promise<{ bundles: Bundle[]; problems: SyncProblem[] }>;
-  /** Downloads and checks the images that the folder of `intoDocumentId` lacks. */
-  fetchImages(
-    documentId: string,
-    bundle: Bundle,
-    intoDocumentId: string,
-  ): Promise<SyncProblem | null>;
+  /** Downloads and checks the images that the document's folder lacks. */
+  fetchImages(documentId: string, bundle: Bundle, mayGoOn: MayGoOn): Promise<SyncProblem | null>;
 
   /** The folder that the user sees on a computer. */
   listPdfs(): Promise<string[]>;

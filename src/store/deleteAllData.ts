@@ -20,6 +20,8 @@ async function eraseThisDevice({
     // Rows go before files: if the app is killed between them, the next launch sweeps the files.
     await eraseDatabase(db);
     await files.remove(DOCUMENTS_FOLDER);
+    // Last, because it needs free space.
+    await db.compact();
   } finally {
     releaseQueue();
   }
@@ -43,4 +45,5 @@ export async function deleteAllData(
 
   await eraseThisDevice(app);
   await settings.reset();
+  await app.libraryStore.getState().sortBy('newest');
 }

@@ -38,12 +38,16 @@ export function createSyncStatusStore(
   const mayGoOn = () =>
     isOn() && lifecycle.phase() !== 'background' && !processingStore.getState().isHeld;
 
+  async function requireAccount(): Promise<void> {
+    if ((await syncStore.status()) === 'unavailable') throw new Error('Nobody is signed in.');
+  }
+
   async function run(): Promise<RunOutcome> {
     if (!mayGoOn()) return 'done';
     const problems = new Set<SyncProblem>();
+    store.setState({ status: 'uploading' });
     try {
-      if ((await syncStore.status()) === 'unavailable') throw new Error('Nobody is signed in.');
-      store.setState({ status: 'uploading' });
+      await requireAccount();
       await syncOnce({ db, services, mayGoOn, report: (problem) => problems.add(problem) });
     } catch (error) {
       store.setState({ status: isDiskFull(error) ? 'phoneFull' : 'unavailable' });
@@ -71,9 +75,10 @@ export function createSyncStatusStore(
 
     async eraseCloudCopy() {
       try {
-        if ((await syncStore.status()) === 'unavailable') throw new Error('Nobody is signed in.');
-        await removeAllPdfs(syncStore);
+        await requireAccount();
+        // Bundles go first: if this fails halfway, their absence tells sync what to put back.
         await syncStore.eraseBundles();
+        await removeAllPdfs(syncStore);
       } catch {
         throw new UserError(
           `${syncStore.name} cannot be reached. Sync is off now, and nothing on this device was deleted.`,
@@ -82,10 +87,15 @@ export function createSyncStatusStore(
     },
   }));
 
-  db.onChange(scheduler.runSoon);
+  function syncSoon(): void {
+    if (store.getState().status === 'synced') store.setState({ status: 'uploading' });
+    scheduler.runSoon();
+  }
+
+  db.onChange(syncSoon);
   onReturnToApp(lifecycle, scheduler.runNow);
-  planStore.subscribe((now, before) => now.isPro && !before.isPro && scheduler.runSoon());
-  processingStore.subscribe((now, before) => before.isHeld && !now.isHeld && scheduler.runSoon());
+  planStore.subscribe((now, before) => now.isPro && !before.isPro && syncSoon());
+  processingStore.subscribe((now, before) => before.isHeld && !now.isHeld && syncSoon());
   void scheduler.runNow();
   return store;
 }

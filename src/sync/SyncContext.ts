@@ -4,8 +4,8 @@ import type { SyncProblem } from '@/services/SyncStore';
 
 export interface SyncContext {
   db: Database;
-  services: Pick<Services, 'syncStore' | 'files' | 'newId'>;
-  /** Asked between documents. A run that stops early leaves the rest for the next. */
+  services: Pick<Services, 'syncStore' | 'files' | 'clock' | 'newId'>;
+  /** Asked between files. A run that stops early leaves the rest for the next. */
   mayGoOn(): boolean;
   report(problem: SyncProblem): void;
 }

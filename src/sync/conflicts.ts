@@ -13,11 +13,16 @@ import { bundleOf, editedVersion } from './versions';
 
 const COPY_SUFFIX = ' (conflict copy)';
 
-export interface Settlement {
+export interface ConflictCopy {
+  id: string;
+  bundle: Bundle;
+}
+
+interface Settlement {
   winner: Bundle;
   loser: Bundle;
   /** The loser as a document of its own, unless nothing would be lost without it. */
-  copy: { id: string; bundle: Bundle } | null;
+  copy: ConflictCopy | null;
 }
 
 /** Compared in turn: an edit beats a deletion, and then the newer beats the older. */
@@ -47,7 +52,7 @@ function titleOfCopy(title: string): string {
 }
 
 /** Its ids all follow from the losing edit, so every device that makes this copy makes the same one. */
-function copyOf(content: DocumentContent, edit: string): Settlement['copy'] {
+function copyOf(content: DocumentContent, edit: string): ConflictCopy {
   const pages = content.pages.map((page) => ({
     ...page,
     id: deriveId(page.id, edit),

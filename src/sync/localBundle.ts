@@ -1,34 +1,39 @@
-import type { Transaction } from '@/db/Database';
-import { getSyncRecord, isDocumentBusy, putSyncRecord } from '@/db/syncRecords';
-import { imageNamesOf, type Bundle } from '@/model/bundle';
+import { getSyncRecord, isDocumentBusy, putSyncRecord, type SyncRecord } from '@/db/syncRecords';
+import { imageNamesOf, type Bundle, type BundleContent } from '@/model/bundle';
 
 import { readDocumentContent } from './documentContent';
+import type { SyncContext } from './SyncContext';
 import { bundleOf, editedVersion, recordOf, stampOf } from './versions';
 
-/**
- * This device's side of a document. Edits since the last sync become a new version here, before
- * anything is uploaded, so that after a crash the device never takes its own upload for a rival.
- */
-export async function localBundle(
-  transaction: Transaction,
-  id: string,
-  newId: () => string,
-): Promise<Bundle | 'busy' | 'unknown'> {
-  if (await isDocumentBusy(transaction, id)) return 'busy';
-
-  const content = await readDocumentContent(transaction, id);
-  const held = await getSyncRecord(transaction, id);
-  if (!held && content.kind === 'purged') return 'unknown';
-  if (held?.stamp === stampOf(content)) return bundleOf(held, content);
-
-  const unfinishedId = held?.pushed ? null : held?.version.id;
-  const names = imageNamesOf(content);
-  const inCloud = Object.entries(held?.images ?? {}).filter(
-    ([name, { sentIn }]) => names.includes(name) && sentIn !== unfinishedId,
+/** Those that a new version need not upload. An unfinished upload's own may not have arrived. */
+function imagesInCloud({ images, version, pushed }: SyncRecord, content: BundleContent) {
+  const used = imageNamesOf(content);
+  const arrived = Object.entries(images).filter(
+    ([, { sentIn }]) => pushed || sentIn !== version.id,
   );
+  return Object.fromEntries(arrived.filter(([name]) => used.includes(name)));
+}
 
-  const version = editedVersion(newId(), held?.version);
-  const bundle = bundleOf({ version, images: Object.fromEntries(inCloud) }, content);
-  await putSyncRecord(transaction, recordOf(id, bundle, false));
-  return bundle;
+/**
+ * This device's side of a document, or null if it has never had it. Edits since the last sync are
+ * recorded as a new version before any upload, so a device never takes its own for a rival's.
+ */
+export function localBundle(
+  { db, services }: SyncContext,
+  id: string,
+): Promise<Bundle | null | 'busy'> {
+  return db.writeQuietly(async (transaction) => {
+    if (await isDocumentBusy(transaction, id)) return 'busy';
+
+    const content = await readDocumentContent(transaction, id);
+    const held = await getSyncRecord(transaction, id);
+    if (!held && content.kind === 'purged') return null;
+    if (held?.stamp === stampOf(content)) return bundleOf(held, content);
+
+    const version = editedVersion(services.newId(), held?.version);
+    const images = held ? imagesInCloud(held, content) : {};
+    const edited = bundleOf({ version, images }, content);
+    await putSyncRecord(transaction, recordOf(id, edited, false));
+    return edited;
+  });
 }

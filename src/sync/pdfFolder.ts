@@ -1,8 +1,12 @@
+import isEqual from 'fast-deep-equal';
+
 import {
   listPrivateDocumentIds,
   markPdfPublished,
-  markPdfsUnpublished,
+  markPdfsToCheck,
+  markPdfUnpublished,
   nextPdfToPublish,
+  type PdfToPublish,
 } from '@/db/publishedPdfs';
 import { pdfFileName } from '@/rules/fileName';
 import type { SyncStore } from '@/services/SyncStore';
@@ -11,7 +15,8 @@ import type { SyncContext } from './SyncContext';
 
 /** The start of the document's id keeps equal titles apart, and the user's own files out of reach. */
 const TAG_LENGTH = 8;
-const TAGGED_NAME = / \[([0-9a-f]{8})\]\.pdf$/;
+/** iCloud adds a number when two devices make a file of the same name. */
+const TAGGED_NAME = / \[([0-9a-f]{8})\]( \d+)?\.pdf$/;
 
 function tagOf(documentId: string): string {
   return documentId.slice(0, TAG_LENGTH);
@@ -34,30 +39,38 @@ async function listNamesByTag(syncStore: SyncStore): Promise<Map<string, string[
 export async function withdrawPdfs({ db, services: { syncStore } }: SyncContext): Promise<void> {
   const listed = await listNamesByTag(syncStore);
   const ids = await listPrivateDocumentIds(db);
-  await db.writeQuietly((transaction) => markPdfsUnpublished(transaction, ids));
+  await db.writeQuietly((transaction) => markPdfsToCheck(transaction, ids));
   for (const name of ids.flatMap((id) => listed.get(tagOf(id)) ?? []))
     await syncStore.removePdf(name);
 }
 
-export async function publishPdfs({ db, services, mayGoOn }: SyncContext): Promise<void> {
-  const { syncStore, files } = services;
-  let listed: Map<string, string[]> | undefined;
+async function publishPdf(
+  { db, services: { syncStore, files } }: SyncContext,
+  pdf: PdfToPublish,
+  presentNames: string[],
+): Promise<void> {
+  const name = cloudPdfName(pdf.title, pdf.id);
+  if (pdf.hasSamePages && isEqual(presentNames, [name])) return;
+  if ((await files.size(pdf.pdfPath)) === null) return;
 
-  while (mayGoOn()) {
-    const pdf = await nextPdfToPublish(db);
-    if (!pdf) return;
-    listed ??= await listNamesByTag(syncStore);
+  // An upload that is cut short can leave an empty file under the right name.
+  await db.writeQuietly((transaction) => markPdfUnpublished(transaction, pdf.id));
+  // Old names go first: to iCloud, one that differs only in case or accents is the same file.
+  for (const old of presentNames) if (old !== name) await syncStore.removePdf(old);
+  await syncStore.putPdf(name, pdf.pdfPath);
+}
 
-    const name = cloudPdfName(pdf.title, pdf.id);
-    const present = listed.get(tagOf(pdf.id)) ?? [];
-    const cameFromAnotherDevice = !pdf.replacesOwn && present.join() === name;
-    if (!cameFromAnotherDevice && (await files.size(pdf.pdfPath)) !== null) {
-      // Old names go first: to iCloud, one that differs only in case or accents is the same file.
-      for (const old of present) if (old !== name) await syncStore.removePdf(old);
-      await syncStore.putPdf(name, pdf.pdfPath);
-      listed.set(tagOf(pdf.id), [name]);
-    }
+export async function publishPdfs(context: SyncContext): Promise<void> {
+  const { db, services, mayGoOn } = context;
+  let next = await nextPdfToPublish(db);
+  if (!next) return;
+
+  const listed = await listNamesByTag(services.syncStore);
+  while (next && mayGoOn()) {
+    const pdf: PdfToPublish = next;
+    await publishPdf(context, pdf, listed.get(tagOf(pdf.id)) ?? []);
     await db.writeQuietly((transaction) => markPdfPublished(transaction, pdf));
+    next = await nextPdfToPublish(db, pdf.id);
   }
 }
 

@@ -10,7 +10,7 @@ import type { SyncContext } from './SyncContext';
 import { recordOf } from './versions';
 
 async function pushWithImages(
-  { db, services }: SyncContext,
+  { db, services, mayGoOn }: SyncContext,
   id: string,
   local: Bundle,
 ): Promise<SyncProblem | null> {
@@ -18,6 +18,7 @@ async function pushWithImages(
   const images = { ...local.images };
 
   for (const name of imageNamesOf(local.content)) {
+    if (!mayGoOn()) return 'waiting';
     if (name in images) continue;
     const path = imagePath(id, name);
     const size = await files.size(path);
@@ -28,15 +29,14 @@ async function pushWithImages(
 
   const bundle = { ...local, images };
   await db.writeQuietly((transaction) => putSyncRecord(transaction, recordOf(id, bundle, false)));
-  return syncStore.push(id, bundle);
+  return syncStore.push(id, bundle, mayGoOn);
 }
 
 export async function sendDocument(context: SyncContext, id: string): Promise<void> {
-  const { db, services } = context;
-  const local = await db.writeQuietly((transaction) =>
-    localBundle(transaction, id, services.newId),
-  );
-  if (typeof local === 'string') return;
+  const { db, report } = context;
+  const local = await localBundle(context, id);
+  if (local === 'busy') return report('busy');
+  if (local === null) return;
 
   let pushed = false;
   await db.writeQuietly((transaction) =>
@@ -44,7 +44,7 @@ export async function sendDocument(context: SyncContext, id: string): Promise<vo
   );
   try {
     const problem = await pushWithImages(context, id, local);
-    if (problem) context.report(problem);
+    if (problem) report(problem);
     pushed = problem === null;
   } finally {
     await db.writeQuietly(async (transaction) => {

@@ -6,13 +6,19 @@ import { currentEntries, mergeIntoLibrary } from './libraryContent';
 import type { SyncContext } from './SyncContext';
 import { bundleOf, editedVersion, mergedVersion, recordOf, stampOf } from './versions';
 
-export async function receiveLibrary(
-  { db, services }: SyncContext,
-  remote: Bundle,
-  entries: LibraryEntry[],
-): Promise<void> {
+function entriesOf({ content }: Bundle): LibraryEntry[] {
+  return content.kind === 'library' ? content.entries : [];
+}
+
+/** Takes in everything but the deletions, which wait until the documents have left their vaults. */
+export function receiveLibraryEdits({ db }: SyncContext, remote: Bundle): Promise<void> {
+  const living = entriesOf(remote).filter(({ item }) => item !== null);
+  return db.write((transaction) => mergeIntoLibrary(transaction, living));
+}
+
+export async function receiveLibrary({ db, services }: SyncContext, remote: Bundle): Promise<void> {
   await db.write(async (transaction) => {
-    await mergeIntoLibrary(transaction, entries);
+    await mergeIntoLibrary(transaction, entriesOf(remote));
 
     const held = await getSyncRecord(transaction, LIBRARY_BUNDLE_ID);
     if (!held || includesVersion(remote.version, held.version.id)) {
@@ -37,9 +43,9 @@ async function unsentLibrary(
   return bundle;
 }
 
-export async function sendLibrary({ db, services }: SyncContext): Promise<void> {
+export async function sendLibrary({ db, services, mayGoOn }: SyncContext): Promise<void> {
   const bundle = await db.writeQuietly((transaction) => unsentLibrary(transaction, services.newId));
   if (!bundle) return;
-  await services.syncStore.push(LIBRARY_BUNDLE_ID, bundle);
+  await services.syncStore.push(LIBRARY_BUNDLE_ID, bundle, mayGoOn);
   await db.writeQuietly((transaction) => setPushed(transaction, [LIBRARY_BUNDLE_ID], true));
 }

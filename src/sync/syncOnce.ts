@@ -1,4 +1,4 @@
-import { markPdfsUnpublished } from '@/db/publishedPdfs';
+import { markPdfsToCheck } from '@/db/publishedPdfs';
 import { getSyncRecord, listDocumentsToSend, listHeldVersions, setPushed } from '@/db/syncRecords';
 import { includesVersion, LIBRARY_BUNDLE_ID } from '@/model/bundle';
 
@@ -6,19 +6,52 @@ import { publishPdfs, withdrawPdfs } from './pdfFolder';
 import { receiveDocument } from './receiveDocument';
 import { sendDocument } from './sendDocument';
 import type { SyncContext } from './SyncContext';
-import { receiveLibrary, sendLibrary } from './syncLibrary';
+import { receiveLibrary, receiveLibraryEdits, sendLibrary } from './syncLibrary';
 
-async function receive(context: SyncContext, id: string): Promise<void> {
-  const { bundles, problems } = await context.services.syncStore.resolve(id);
-  for (const problem of problems) context.report(problem);
+const NOTHING_NEW = { bundles: [], problems: [] };
 
-  for (const remote of bundles) {
-    const held = await getSyncRecord(context.db, id);
-    if (held && includesVersion(held.version, remote.version.id)) continue;
+async function readUnseenVersions({ db, services, report }: SyncContext, id: string) {
+  const { bundles, problems } = await services.syncStore.resolve(id);
+  for (const problem of problems) report(problem);
 
-    const { content } = remote;
-    if (content.kind === 'library') await receiveLibrary(context, remote, content.entries);
-    else await receiveDocument(context, id, remote);
+  const held = await getSyncRecord(db, id);
+  const unseen = bundles.filter(
+    ({ version }) => !held || !includesVersion(held.version, version.id),
+  );
+  return { bundles: unseen, problems };
+}
+
+async function receiveDocuments(context: SyncContext, ids: string[]): Promise<void> {
+  for (const id of ids) {
+    if (!context.mayGoOn()) return;
+    for (const remote of (await readUnseenVersions(context, id)).bundles) {
+      const problem = await receiveDocument(context, id, remote);
+      if (problem) context.report(problem);
+    }
+  }
+}
+
+async function receiveChanges(context: SyncContext, changed: string[]) {
+  const library = changed.includes(LIBRARY_BUNDLE_ID)
+    ? await readUnseenVersions(context, LIBRARY_BUNDLE_ID)
+    : NOTHING_NEW;
+  // A version that cannot be read yet may hold a lock. A damaged one is not waited for.
+  const knowsLocks = library.problems.every((problem) => problem === 'damaged');
+  const documentIds = changed.filter((id) => id !== LIBRARY_BUNDLE_ID);
+
+  for (const remote of library.bundles) await receiveLibraryEdits(context, remote);
+  if (knowsLocks) await receiveDocuments(context, documentIds);
+  for (const remote of library.bundles) {
+    if (context.mayGoOn()) await receiveLibrary(context, remote);
+  }
+  return { knowsLocks };
+}
+
+async function sendChanges(context: SyncContext): Promise<void> {
+  await sendLibrary(context);
+  for (const id of await listDocumentsToSend(context.db)) {
+    if (!context.mayGoOn()) return;
+    await sendDocument(context, id);
   }
 }
 
@@ -26,27 +59,20 @@ async function receive(context: SyncContext, id: string): Promise<void> {
 export async function syncOnce(context: SyncContext): Promise<void> {
   const { db, services, mayGoOn } = context;
 
+  // First of all, so that neither a full phone nor a full cloud keeps a locked vault's PDFs on show.
+  await withdrawPdfs(context);
+
   const { changed, behind } = await services.syncStore.pull(await listHeldVersions(db));
   // What the cloud lacks is sent again. Only a purged bundle ever deletes anything here.
   await db.writeQuietly(async (transaction) => {
     await setPushed(transaction, behind, false);
-    await markPdfsUnpublished(transaction, behind);
+    await markPdfsToCheck(transaction, behind);
   });
 
-  // Documents come before the library, so that they have left a vault when its deletion arrives.
-  for (const id of changed) {
-    if (!mayGoOn()) return;
-    if (id !== LIBRARY_BUNDLE_ID) await receive(context, id);
-  }
-  if (changed.includes(LIBRARY_BUNDLE_ID)) await receive(context, LIBRARY_BUNDLE_ID);
+  const { knowsLocks } = await receiveChanges(context, changed);
+  if (!mayGoOn()) return;
+  if (changed.length > 0) await withdrawPdfs(context);
 
-  // This comes before any upload, so that a full cloud cannot keep a locked vault's PDFs on show.
-  await withdrawPdfs(context);
-
-  await sendLibrary(context);
-  for (const id of await listDocumentsToSend(db)) {
-    if (!mayGoOn()) return;
-    await sendDocument(context, id);
-  }
-  await publishPdfs(context);
+  await sendChanges(context);
+  if (knowsLocks) await publishPdfs(context);
 }

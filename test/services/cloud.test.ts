@@ -22,7 +22,7 @@ function createClient(): jest.Mocked<CloudClient> {
     unlink: jest.fn().mockResolvedValue(undefined),
     rmdir: jest.fn().mockResolvedValue(undefined),
     mkdir: jest.fn(),
-    triggerSync: jest.fn(),
+    triggerSync: jest.fn().mockResolvedValue(undefined),
     setProviderOptions: jest.fn(),
   };
 }
@@ -54,6 +54,23 @@ describe('iCloud', () => {
 
     expect(await store.resolve('library')).toEqual({ bundles: [], problems: ['waiting'] });
     expect(client.triggerSync).toHaveBeenCalledWith(PLACEHOLDER, SCOPES.hidden);
+  });
+
+  test('a download that iCloud will not start yet is waited for too', async () => {
+    const { client, store } = await openWithPlaceholder();
+    client.triggerSync.mockRejectedValue(failure('ERR_FILE_NOT_DOWNLOADABLE'));
+    await store.pull(new Map());
+
+    expect((await store.resolve('library')).problems).toEqual(['waiting']);
+  });
+
+  test('an upload replaces a file that is not downloaded yet', async () => {
+    const client = createClient();
+    const { files } = await createDevice();
+
+    await createICloud(client, SCOPES).visible.upload('Scan.pdf', { files, path: 'scan.pdf' });
+
+    expect(client.unlink).toHaveBeenCalledWith('.Scan.pdf.icloud', SCOPES.visible);
   });
 
   test('a file is handed over by its plain path', async () => {

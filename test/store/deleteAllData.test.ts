@@ -89,3 +89,13 @@ test('nothing is deleted when authentication fails', async () => {
 
   expect(await getDocument(app.db, id)).not.toBeNull();
 });
+
+test('the scans go even if the disk is too full to compact the database', async () => {
+  const app = await openTestApp();
+  await addDocument(app);
+  jest.spyOn(app.db, 'compact').mockRejectedValue(new Error('database or disk is full'));
+
+  await deleteAll(app).catch(() => {});
+
+  expect(await app.services.files.list('')).toEqual([]);
+});

@@ -1,8 +1,10 @@
 import { PRESET_VAULT_IDS } from '@/model/vault';
 
-import { addNote, edit, openSyncedPair, purge, saveVault, sync } from './devices';
+import { addDocument } from '../support/addDocument';
+import { addNote, edit, openDevice, openSyncedPair, purge, saveVault, sync } from './devices';
 
 const pdfOf = (title: string, id: string) => `Flatleaf/${title} [${id.slice(0, 8)}].pdf`;
+const isPdf = (path: string) => path.endsWith('.pdf');
 
 test('each document’s PDF lies in the visible folder under its title', async () => {
   const { remote, id } = await openSyncedPair();
@@ -66,4 +68,68 @@ test('the user’s own files in that folder are left alone', async () => {
   await sync(phone);
 
   expect(await remote.list('Flatleaf')).toEqual(['Flatleaf/Letter.pdf']);
+});
+
+test('an annotation whose first upload was refused still replaces the PDF', async () => {
+  const { remote, phone, id } = await openSyncedPair();
+  const before = await remote.checksum(pdfOf('Letter', id));
+  await addNote(phone, id, 'Approved');
+  jest.spyOn(phone.services.syncStore, 'push').mockRejectedValueOnce(new Error('Refused'));
+
+  await sync(phone, phone);
+
+  expect(await remote.checksum(pdfOf('Letter', id))).not.toBe(before);
+});
+
+test('the empty file that a failed upload leaves is replaced', async () => {
+  const { remote, phone } = await openSyncedPair();
+  const { id } = await addDocument(phone, { title: 'Receipt' });
+  jest.spyOn(phone.services.syncStore, 'putPdf').mockImplementationOnce(async () => {
+    await remote.write(pdfOf('Receipt', id), new Uint8Array());
+    throw new Error('The connection was lost.');
+  });
+
+  await sync(phone, phone);
+
+  expect(await remote.size(pdfOf('Receipt', id))).toBeGreaterThan(0);
+});
+
+test('a new device uploads no PDF that is there already', async () => {
+  const { remote } = await openSyncedPair();
+  const newPhone = await openDevice(remote);
+
+  await sync(newPhone);
+
+  expect(newPhone.services.syncStore.transfers.filter(isPdf)).toEqual([]);
+});
+
+test('only the device that renamed a document uploads its PDF again', async () => {
+  const { phone, tablet, id } = await openSyncedPair();
+  await edit(phone, id, { title: 'Lease' });
+
+  await sync(tablet, phone, tablet);
+
+  expect(tablet.services.syncStore.transfers.filter(isPdf)).toEqual([]);
+});
+
+test('a phone too full to download still takes a locked vault’s PDFs out', async () => {
+  const { remote, phone, tablet, id } = await openSyncedPair();
+  await addNote(tablet, id, 'Approved');
+  await sync(tablet);
+  jest.spyOn(phone.services.syncStore, 'fetchImages').mockRejectedValue(new Error('ENOSPC'));
+
+  await saveVault(phone, { id: PRESET_VAULT_IDS.notes, locked: true });
+  await sync(phone);
+
+  expect(await remote.list('Flatleaf')).toEqual([]);
+});
+
+test('a twin that iCloud has numbered is taken out too', async () => {
+  const { remote, phone, id } = await openSyncedPair();
+  await remote.copy(pdfOf('Letter', id), pdfOf('Letter', id).replace('.pdf', ' 2.pdf'));
+
+  await edit(phone, id, { deletedAt: 5 });
+  await sync(phone);
+
+  expect(await remote.list('Flatleaf')).toEqual([]);
 });

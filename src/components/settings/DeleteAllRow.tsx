@@ -23,8 +23,13 @@ function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onC
     },
   });
 
+  // Once it has begun it cannot be called off, and closing would make it seem so.
+  function cancel(): void {
+    if (!deletion.isPending) onClose();
+  }
+
   return (
-    <Dialog title="Delete all data?" onClose={onClose}>
+    <Dialog title="Delete all data?" onClose={cancel}>
       <Text colour="secondary">
         Every scan, signature, vault, tag and setting on this device will be erased. This cannot be
         undone.
@@ -44,7 +49,7 @@ function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onC
         </Text>
       )}
       <DialogButtons
-        onCancel={onClose}
+        onCancel={cancel}
         confirm={{
           label: 'Delete all',
           variant: 'danger',

@@ -19,6 +19,7 @@ const STATUS_TEXTS: Record<SyncStatusState['status'] | 'off' | 'paused', string>
 
 const PROBLEM_TEXTS: Record<SyncProblem, string> = {
   waiting: 'Some changes are still on their way from the cloud.',
+  busy: 'A document whose pages are being finished or edited will sync afterwards.',
   damaged: 'A damaged copy in the cloud was skipped. Nothing here was replaced.',
   tooNew: 'Some changes come from a newer Flatleaf. Update the app to get them.',
   missingImage: 'A document with a missing image was not uploaded. Retake or delete that page.',
@@ -26,7 +27,7 @@ const PROBLEM_TEXTS: Record<SyncProblem, string> = {
 
 export function SyncRow() {
   const { syncStatusStore, services } = useApp();
-  const { status, problems, setEnabled, syncNow } = useStore(syncStatusStore);
+  const { status, problems, setEnabled } = useStore(syncStatusStore);
   const [enabled] = useSetting('syncEnabled');
   const allowed = usePlan().sync;
   const attempt = useAttempt();
@@ -34,13 +35,16 @@ export function SyncRow() {
 
   const whileEnabled = allowed ? status : 'paused';
   const shown = enabled ? whileEnabled : 'off';
+  const isPartial = shown === 'synced' && problems.length > 0;
+  // Switching on again also asks for access, which the user may have withdrawn.
+  const retry = () => attempt(() => setEnabled(true));
 
   return (
     <>
       <SwitchRow
         icon="cloud-outline"
         title="Sync"
-        subtitle={STATUS_TEXTS[shown]}
+        subtitle={isPartial ? 'Partly synced' : STATUS_TEXTS[shown]}
         needsPro={!allowed}
         value={enabled}
         onChange={(value) => attempt(() => setEnabled(value))}
@@ -50,10 +54,10 @@ export function SyncRow() {
           icon="cloud-offline-outline"
           tone="warning"
           text={`Check that you are online, signed in to ${cloud} and have space there.`}
-          action={{ label: 'Retry', onPress: syncNow }}
+          action={{ label: 'Retry', onPress: retry }}
         />
       )}
-      {shown === 'synced' &&
+      {isPartial &&
         problems.map((problem) => (
           <Banner
             key={problem}

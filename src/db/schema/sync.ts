@@ -11,10 +11,12 @@ export const SYNC_TABLES = `
   -- Vaults, tags and signatures as sync last saw them.
   CREATE TABLE libraryEntries (id TEXT PRIMARY KEY, entry TEXT NOT NULL);
 
-  -- What this device last put in the cloud's visible folder.
+  -- What the cloud's visible folder is known to hold: the PDF of the document as it was at
+  -- updatedAt, which here lies at pdfPath. Without a title, its name there has yet to be checked.
   CREATE TABLE publishedPdfs (
     id TEXT PRIMARY KEY REFERENCES documents (id) ON DELETE CASCADE,
-    title TEXT NOT NULL,
-    pdfPath TEXT NOT NULL
+    updatedAt INTEGER NOT NULL,
+    pdfPath TEXT,
+    title TEXT
   );
 `;

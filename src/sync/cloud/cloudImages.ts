@@ -1,7 +1,7 @@
 import type { Bundle } from '@/model/bundle';
 import type { CloudFolder } from '@/services/CloudDrive';
 import type { Services } from '@/services/Services';
-import type { SyncProblem } from '@/services/SyncStore';
+import type { MayGoOn, SyncProblem } from '@/services/SyncStore';
 
 import { imagePath } from '../imagePath';
 import { cloudImageName, imagesFolderOf, versionThatSent } from './cloudNames';
@@ -14,11 +14,16 @@ export function createCloudImages(
   { files, cache }: Pick<Services, 'files' | 'cache'>,
 ) {
   return {
-    async send(documentId: string, { images, version }: Bundle): Promise<SyncProblem | null> {
+    async send(
+      documentId: string,
+      { images, version }: Bundle,
+      mayGoOn: MayGoOn,
+    ): Promise<SyncProblem | null> {
       const folder = imagesFolderOf(documentId);
       const listed = new Set(await hidden.list(folder));
 
       for (const [name, image] of Object.entries(images)) {
+        if (!mayGoOn()) return 'waiting';
         const cloudName = cloudImageName(name, image);
         const cloudPath = `${folder}/${cloudName}`;
         // One that this version sent may be left from an attempt that was cut short.
@@ -36,13 +41,14 @@ export function createCloudImages(
     async fetch(
       documentId: string,
       { images }: Bundle,
-      intoDocumentId: string,
+      mayGoOn: MayGoOn,
     ): Promise<SyncProblem | null> {
       let problem: SyncProblem | null = null;
 
       // It goes on past an image that has not arrived, because asking is what makes iCloud fetch it.
       for (const [name, image] of Object.entries(images)) {
-        const path = imagePath(intoDocumentId, name);
+        if (!mayGoOn()) return 'waiting';
+        const path = imagePath(documentId, name);
         if ((await files.size(path)) === image.size) continue;
 
         await cache.remove(DOWNLOAD_PATH);

@@ -81,8 +81,8 @@ export function createCloudStore(
       };
     },
 
-    async push(documentId, bundle) {
-      const problem = await images.send(documentId, bundle);
+    async push(documentId, bundle, mayGoOn) {
+      const problem = await images.send(documentId, bundle, mayGoOn);
       if (problem) return problem;
       await writeBundle(documentId, bundle);
 
@@ -94,8 +94,8 @@ export function createCloudStore(
     },
 
     async eraseBundles() {
-      for (const [documentId, versionIds] of await listVersions(hidden)) {
-        for (const id of versionIds) await hidden.remove(bundleName(documentId, id));
+      for (const name of await hidden.list('')) {
+        if (name.endsWith('.json')) await hidden.remove(name);
       }
       await hidden.removeFolder(IMAGES_FOLDER);
     },

@@ -23,7 +23,12 @@ function openFolder(client: CloudClient, scope: CloudStorageScope): CloudFolder 
     remove,
     removeFolder: remove,
     size: async (path) => ((await exists(path)) ? (await client.stat(path, scope)).size : 0),
-    upload: (path, from) => client.uploadFile(path, nativePath(from), uploadOptions(path), scope),
+
+    async upload(path, from) {
+      // The library replaces only a file that has been downloaded, and would leave its placeholder.
+      await remove(path);
+      await client.uploadFile(path, nativePath(from), uploadOptions(path), scope);
+    },
 
     async list(folder) {
       if (!(await exists(folder))) return [];
@@ -36,8 +41,9 @@ function openFolder(client: CloudClient, scope: CloudStorageScope): CloudFolder 
         await client.downloadFile(path, nativePath(to), scope);
         return true;
       }
-      // This only starts the download. Sync asks again after a while.
-      if (await exists(placeholderOf(path))) await client.triggerSync(placeholderOf(path), scope);
+      // This only starts the download, and iCloud may refuse at first. Sync asks again later.
+      const listedAs = (await exists(placeholderOf(path))) ? placeholderOf(path) : path;
+      await client.triggerSync(listedAs, scope).catch(() => {});
       return false;
     },
   };
