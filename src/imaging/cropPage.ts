@@ -1,12 +1,12 @@
 import type { SkColor, SkImage } from '@shopify/react-native-skia';
 
-import { shrinkToFit, type Corners, type Size } from '@/model/geometry';
+import { FULL_FRAME, shrinkToFit, type Corners, type Size } from '@/model/geometry';
 import type { PageRecipe } from '@/model/page';
 
 import { disposing } from './disposing';
-import { readRgba, resizeImage, sizeOf } from './images';
+import { readRgba, sizeOf } from './images';
 import { areaOf, inPixels, isConvex, isInFrame, startingAt } from './perspective';
-import type { SkiaApi } from './skia';
+import { MipmapMode, type SkiaApi } from './skia';
 import { truePageSize } from './truePageSize';
 import { warpImage } from './warpImage';
 
@@ -55,7 +55,8 @@ export function cropPage(
 
   return disposing((own) => {
     const reduced = reducedSize(sizeOf(photo), corners, size);
-    const source = reduced ? own(resizeImage(skia, photo, reduced)) : photo;
+    const whole = { corners: FULL_FRAME, mipmaps: MipmapMode.Nearest };
+    const source = reduced ? own(warpImage(skia, photo, { ...whole, size: reduced })) : photo;
     return warpImage(skia, source, { corners: turned, size, beyond });
   });
 }

@@ -16,14 +16,14 @@ const USUAL_MODEL_ERROR = 0.012;
 const TOLERANCES = [0.02, 0.01, 0.005, 0.003, 0.003];
 /** An edge is straight if this share of it lies within this distance of one line. */
 const STRAIGHT = { share: 0.9, within: 0.003 };
-/** How far inside the edge the crop runs, so that it shows no desk. 0.004 is 1 mm of A4. */
-const TRIM = { straight: 0.001, otherwise: 0.004 };
+/** How far inside the edge the crop runs, so that it shows no desk. 0.005 is 1 mm of A4. */
+const TRIM = { straight: 0.001, otherwise: 0.005 };
 
 /** The band along a side is drawn flat, outside uppermost, and cut into upright probes. */
-const PROBES = 48;
-const PROBE_WIDTH = 8;
+const PROBES = 32;
+const PROBE_WIDTH = 4;
 const BAND = { width: PROBES * PROBE_WIDTH, height: 48 };
-const MIN_PROBES = 12;
+const MIN_PROBES = 10;
 const BYTES_PER_PIXEL = 4;
 
 /** The summed red, green and blue of each row of a probe. */

@@ -8,7 +8,7 @@ import { homographyOnto, inPixels, invert, isInFrame, project } from '../perspec
 import type { SkiaApi } from '../skia';
 import { outwardOf, sidesOf } from './lines';
 
-const SAMPLES_A_SIDE = 96;
+const SAMPLES_A_SIDE = 64;
 /** Samples keep this share of the outline's size away from it, clear of its blurred border. */
 const CLEARANCE = 0.05;
 /** Light and grain spread a real desk over many tones. Even a plain one has under half in three. */

@@ -7,11 +7,13 @@ import { INPUT_SIDE, MAP_SIDE, type PageMaps } from './pageMaps';
 function mirrored(grid: Float32Array, side: number): ModelInput {
   const layers = grid.length / (side * side);
   const result = new Float32Array(grid.length);
-  let next = 0;
-  for (let column = side - 1; column >= 0; column--) {
-    for (let row = side - 1; row >= 0; row--) {
-      const cell = (row * side + column) * layers;
-      for (let layer = 0; layer < layers; layer++) result[next++] = grid[cell + layer];
+  const rowLength = side * layers;
+  for (let layer = 0; layer < layers; layer++) {
+    let to = layer;
+    // Each column, read from the bottom up, becomes a row.
+    for (let column = side - 1; column >= 0; column--) {
+      const bottom = (side - 1) * rowLength + column * layers + layer;
+      for (let from = bottom; from >= 0; from -= rowLength, to += layers) result[to] = grid[from];
     }
   }
   return result;
