@@ -31,6 +31,8 @@ export function startDraftWorker(
   let isFinishing = false;
   let idle = Promise.resolve();
 
+  const isInBackground = () => lifecycle.phase() === 'background';
+
   function nextPage(): DraftPage | undefined {
     const waiting = keeper.current()?.pages.filter((page) => !isPrepared(page)) ?? [];
     const mayInspect = pageInView !== null || isFinishing;
@@ -43,6 +45,8 @@ export function startDraftWorker(
   function advance(draft: Draft, page: DraftPage): Promise<void> {
     return keeper.withNewFile(draft, async (path) => {
       const changes = await takeNextStep(services, draft, page, path).catch(flagUnreadable);
+      // The system takes the GPU from an app in the background, so the result may be wrong.
+      if (isInBackground()) return;
       // If the user has moved the corners meanwhile, the step is taken again.
       const unlessOutdated = (now: DraftPage) => (now.corners === page.corners ? changes : {});
       await keeper.change((latest) => changePages(latest, [page.id], unlessOutdated));
@@ -50,7 +54,7 @@ export function startDraftWorker(
   }
 
   const work = coalesce(async () => {
-    while (lifecycle.phase() !== 'background') {
+    while (!isInBackground()) {
       const [draft, page] = [keeper.current(), nextPage()];
       if (!draft || !page) return;
       await advance(draft, page);
@@ -85,8 +89,9 @@ export function startDraftWorker(
     async finish() {
       isFinishing = true;
       try {
+        await keeper.change(retryUnreadable);
         do {
-          if (nextPage() && lifecycle.phase() === 'background') await nextReturnToApp();
+          if (nextPage() && isInBackground()) await nextReturnToApp();
           await work();
         } while (nextPage());
       } finally {
@@ -94,6 +99,12 @@ export function startDraftWorker(
       }
     },
   };
+}
+
+/** A photo may have failed only for want of memory, so Save gives it another try. */
+function retryUnreadable(draft: Draft): Draft {
+  const ids = draft.pages.filter((page) => page.fault === 'unreadable').map((page) => page.id);
+  return changePages(draft, ids, () => ({ fault: null }));
 }
 
 /** One bad photo must not hold up the others. A full disk is no fault of the photo's. */

@@ -95,6 +95,19 @@ test('a new scan is kept in view, in case its vault is locked', async () => {
   expect(app.lockStore.getState().keptDocumentId).toBe(documentId);
 });
 
+test('a photo that could not be converted at first gets another try at Save', async () => {
+  const app = await openHeldApp();
+  jest
+    .spyOn(app.services.photos, 'toUprightJpeg')
+    .mockRejectedValueOnce(new Error('Out of memory'));
+  await capture(app);
+  await settle(app);
+
+  const pages = await listPages(app.db, await scanOf(app).save());
+
+  expect(pages).toMatchObject([{ corners: INSET_CORNERS }]);
+});
+
 test('a Save that the background interrupts goes on when the user returns', async () => {
   const app = await openHeldApp();
   await capture(app);

@@ -19,12 +19,14 @@ export const idsOf = (pages: { id: string }[]) => pages.map((page) => page.id);
 export const scansLeft = (app: OpenApp) => app.planStore.getState().scansLeft;
 export const noticeText = (app: OpenApp) => app.messageStore.getState().notice?.text;
 
-/** White, with a black top left quarter. */
+/** White, with a navy top left quarter. */
 export function tinyPhoto(skia: SkiaApi, size = { width: 48, height: 64 }): Uint8Array {
   return disposing((own) => {
     const photo = paintImage(skia, size, (canvas) => {
       canvas.clear(skia.Color('white'));
-      canvas.drawRect(skia.XYWHRect(0, 0, size.width / 2, size.height / 2), own(skia.Paint()));
+      const navy = own(skia.Paint());
+      navy.setColor(skia.Color('navy'));
+      canvas.drawRect(skia.XYWHRect(0, 0, size.width / 2, size.height / 2), navy);
     });
     return encodeJpeg(own(photo), 90).bytes;
   });

@@ -13,19 +13,32 @@ export const FLAG_TEXTS: Record<PageFlag, string> = {
   unreadable: 'This photo cannot be read. Retake it.',
 };
 
+function Link({ text, label, onPress }: { text: string; label: string; onPress(): void }) {
+  return (
+    <Tappable label={label} onPress={() => onPress()} style={styles.link}>
+      <Text variant="label" colour="primary" inBar>
+        {text}
+      </Text>
+      <Icon name="chevron-forward" size={16} colour="primary" />
+    </Tappable>
+  );
+}
+
 interface FlagBannerProps {
   flags: (PageFlag | null)[];
   index: number;
   onShow(index: number): void;
+  onCrop(): void;
 }
 
 /** Says what is wrong with the page in view, and steps through the other flagged pages. */
-export function FlagBanner({ flags, index, onShow }: FlagBannerProps) {
+export function FlagBanner({ flags, index, onShow, onCrop }: FlagBannerProps) {
   const backgroundColor = useColours().warningTint;
   const next = nextFlagged(flags, index);
   if (next < 0) return null;
 
   const flag = flags[index];
+  const isOnlyOne = next === index;
   const count = flags.filter((each) => each !== null).length;
 
   return (
@@ -35,13 +48,15 @@ export function FlagBanner({ flags, index, onShow }: FlagBannerProps) {
         <Text variant="supporting" inBar style={styles.text}>
           {flag ? FLAG_TEXTS[flag] : `${countOf(count, 'page')} to check`}
         </Text>
-        {next !== index && (
-          <Tappable label="Next page to check" onPress={() => onShow(next)} style={styles.next}>
-            <Text variant="label" colour="primary" inBar>
-              {flag ? 'Next' : 'Show'}
-            </Text>
-            <Icon name="chevron-forward" size={16} colour="primary" />
-          </Tappable>
+        {isOnlyOne && flag === 'noEdges' && (
+          <Link text="Adjust" label="Adjust the corners" onPress={onCrop} />
+        )}
+        {!isOnlyOne && (
+          <Link
+            text={flag ? 'Next' : 'Show'}
+            label="Next page to check"
+            onPress={() => onShow(next)}
+          />
         )}
       </View>
     </View>
@@ -58,5 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   text: { flex: 1, paddingVertical: 2 },
-  next: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm },
+  link: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm },
 });

@@ -71,7 +71,7 @@ export function PageEditor({ draft, onSave }: { draft: Draft; onSave(): void }) 
             onClose={goBack}
             action={{ label: 'Save', onPress: onSave }}
           />
-          <FlagBanner flags={flags} index={index} onShow={show} />
+          <FlagBanner flags={flags} index={index} onShow={show} onCrop={() => setPanel('crop')} />
           <PageStage page={page} onSwipe={(step) => show(index + step)}>
             {offersToAll('filter') && (
               <Button

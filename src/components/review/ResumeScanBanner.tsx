@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { hasUnsavedWork } from '@/capture/draftChanges';
-import { Banner, IconButton } from '@/components/ui';
+import { Icon, IconButton, Tappable, Text } from '@/components/ui';
 import { isEdit } from '@/model/draft';
 import { countOf } from '@/rules/plural';
-import { radius, useColours } from '@/theme';
+import { radius, space, useColours } from '@/theme';
 
 import { useDiscardDraft } from './useDiscardDraft';
 import { useDraft } from './useDraft';
@@ -17,25 +17,34 @@ export function ResumeScanBanner() {
   const backgroundColor = useColours().primaryTint;
   if (!draft || !hasUnsavedWork(draft)) return null;
 
-  const text = isEdit(draft)
-    ? 'Unsaved changes to a document'
+  const title = isEdit(draft)
+    ? 'Unsaved changes'
     : `Unsaved scan of ${countOf(draft.pages.length, 'page')}`;
 
   return (
-    <View style={[styles.row, { backgroundColor }]}>
-      <View style={styles.banner}>
-        <Banner
-          icon="documents-outline"
-          text={text}
-          action={{ label: 'Resume', onPress: () => router.navigate('/review') }}
-        />
-      </View>
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Tappable
+        label={`Resume: ${title}`}
+        onPress={() => router.navigate('/review')}
+        style={styles.resume}
+      >
+        <Icon name="documents-outline" colour="primary" />
+        <View style={styles.texts}>
+          <Text variant="supporting" inBar>
+            {title}
+          </Text>
+          <Text variant="label" colour="primary" inBar>
+            Resume
+          </Text>
+        </View>
+      </Tappable>
       <IconButton icon="close" label="Discard unsaved work" variant="plain" onPress={discard} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.tile },
-  banner: { flex: 1 },
+  banner: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.tile },
+  resume: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  texts: { flex: 1 },
 });

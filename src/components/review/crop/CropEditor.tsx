@@ -51,7 +51,7 @@ export function CropEditor({ photoPath, initialCorners, onDone, onCancel }: Crop
   return (
     <Screen>
       <EditorHeader
-        title="Adjust corners"
+        title="Crop"
         onClose={onCancel}
         action={{ label: 'Done', disabled: isDetecting, onPress: () => onDone(corners.get()) }}
       />

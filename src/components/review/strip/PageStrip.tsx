@@ -8,7 +8,7 @@ import type { PageFlag } from '@/capture/pageFlags';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { DraftPage } from '@/model/draft';
-import { radius, shadow, space, useColours } from '@/theme';
+import { contentColumn, MAX_CONTENT_WIDTH, radius, shadow, space, useColours } from '@/theme';
 
 import { PageThumbnail } from '../PageThumbnail';
 import { AddPageTile } from './AddPageTile';
@@ -33,7 +33,7 @@ interface PageStripProps {
 
 export function PageStrip({ pages, flags, indexInView, onShow, onAdd }: PageStripProps) {
   const colours = useColours();
-  const { width } = useWindowDimensions();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const attempt = useAttempt();
   const { movePage } = useApp().scanStore.getState();
   const [liftedId, setLiftedId] = useState<string | null>(null);
@@ -64,7 +64,7 @@ export function PageStrip({ pages, flags, indexInView, onShow, onAdd }: PageStri
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false}>
+      <View collapsable={false} style={contentColumn}>
         <Animated.FlatList
           {...listProps}
           horizontal

@@ -17,6 +17,12 @@ export function slotAt(x: number): number {
   return Math.floor((x - STRIP_MARGIN) / SLOT_WIDTH);
 }
 
+/** The same, but never before the first page or after the last. */
+export function nearestSlot(x: number, pageCount: number): number {
+  'worklet';
+  return Math.max(0, Math.min(pageCount - 1, slotAt(x)));
+}
+
 /** Where the page at `index` is shown while the one at `from` hovers over `to`. */
 export function slotDuringDrag(index: number, from: number, to: number): number {
   'worklet';

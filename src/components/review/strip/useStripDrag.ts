@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { DraftPage } from '@/model/draft';
 
-import { edgeScrollSpeed, slotAt } from './stripLayout';
+import { edgeScrollSpeed, nearestSlot, slotAt } from './stripLayout';
 
 /** Long enough to tell a lift from the start of a scroll. */
 const HOLD_MS = 300;
@@ -35,7 +35,7 @@ export function useStripDrag(pageCount: number, { onLift, onDrop }: DragEvents) 
   function aimAt(x: number): void {
     'worklet';
     fingerX.set(x);
-    toIndex.set(clamp(slotAt(scrollX.get() + x), 0, pageCount - 1));
+    toIndex.set(nearestSlot(scrollX.get() + x, pageCount));
   }
 
   const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
