@@ -1,7 +1,6 @@
 import { Redirect, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 
-import { createLiveScanner } from '@/capture/live/liveScanner';
 import { requireRoom } from '@/capture/scanLimits';
 import { CameraUnavailable } from '@/components/camera/CameraUnavailable';
 import { LiveCamera } from '@/components/camera/LiveCamera';
@@ -24,11 +23,9 @@ function limitInTheWay({ scanStore, planStore }: OpenApp, placement: Placement):
 }
 
 function Camera() {
-  const { services, processingStore } = useApp();
+  const { processingStore } = useApp();
   const session = useScanSession();
   const camera = useCameraStatus();
-  // It outlives a restart of the camera, so that the last page is not captured again.
-  const [scanner] = useState(() => createLiveScanner(services.edgeDetector));
 
   // Work on saved pages would stall the outline.
   useFocusEffect(processingStore.getState().hold);
@@ -37,7 +34,7 @@ function Camera() {
   if (status === 'denied' || status === 'missing' || status === 'failed') {
     return <CameraUnavailable reason={status} session={session} onRetry={camera.restart} />;
   }
-  return <LiveCamera camera={camera} session={session} scanner={scanner} />;
+  return <LiveCamera camera={camera} session={session} />;
 }
 
 export default function CameraScreen() {

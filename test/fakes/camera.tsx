@@ -26,6 +26,7 @@ function smallPhoto(skia: SkiaApi): Uint8Array {
 /** Tests without screens load this too, so it must not import react-native. */
 export function createFakeCamera({ skia, cache }: Pick<Services, 'skia' | 'cache'>) {
   let mounted: ViewfinderProps | null = null;
+  let renders = 0;
 
   const camera = {
     permitted: true,
@@ -33,6 +34,7 @@ export function createFakeCamera({ skia, cache }: Pick<Services, 'skia' | 'cache
     photoFile: null as string | null,
 
     isRunning: () => mounted !== null,
+    renderCount: () => renders,
     isTorchOn: () => mounted?.torch ?? false,
     report: (trouble: CameraTrouble) => mounted?.onTrouble(trouble),
     resume: () => mounted?.onReady({ hasTorch: true }),
@@ -53,6 +55,7 @@ export function createFakeCamera({ skia, cache }: Pick<Services, 'skia' | 'cache
       useImperativeHandle(props.ref, () => camera);
       useEffect(() => {
         mounted = props;
+        renders += 1;
         return () => void (mounted = null);
       });
       useEffect(() => onReady({ hasTorch: true }), [onReady]);

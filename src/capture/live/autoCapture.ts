@@ -2,8 +2,9 @@ import type { Corners } from '@/model/geometry';
 
 import { compareInk, type Likeness } from './compareInk';
 import { findObstacle, isCutOff, type Obstacle } from './findObstacle';
-import { mapInk, upsideDown, type InkMap } from './inkMap';
+import { mapInk, type InkMap } from './inkMap';
 import type { LiveFrame } from './LiveFrame';
+import { rememberPage, type PageMemory } from './pageMemory';
 import { inOrderOf, movement } from './steadyOutline';
 
 /** What has become of the page that was last photographed, if it is seen again. */
@@ -36,19 +37,13 @@ function compareViews(before: View, now: View): Likeness {
   return hasLeapt ? 'different' : compareInk(before.ink, now.ink);
 }
 
-function isSamePage(one: InkMap, other: InkMap): boolean {
-  return (
-    compareInk(one, other) !== 'different' || compareInk(upsideDown(one), other) !== 'different'
-  );
-}
-
 /** Watches frame after frame for the moment to photograph each page, once. */
 export function createAutoCapture() {
   /** The latest frame that nothing spoiled. */
   let latest: View | null = null;
   /** The frame since which the page has lain still. */
   let settled: View | null = null;
-  let shot: { ink: InkMap; fate: Fate } | null = null;
+  let shot: { page: PageMemory; fate: Fate } | null = null;
 
   function pageMayHaveTurned(): void {
     if (shot?.fate === 'captured') shot.fate = 'samePage';
@@ -61,19 +56,19 @@ export function createAutoCapture() {
       settled = now;
       return 'moving';
     }
-    if (!settled || !isWithinSway(before, now) || compareViews(settled, now) === 'different') {
-      settled = now;
-    }
+    const isSteady = isWithinSway(before, now);
+    if (!settled || !isSteady || compareViews(settled, now) === 'different') settled = now;
 
-    if (shot && isSamePage(shot.ink, now.ink)) {
-      // The memory of the page moves with it, so that slow drift never adds up to a new page.
-      if (likeness === 'same') shot.ink = now.ink;
+    const identity = shot?.page.recognise(now.ink);
+    if (shot && identity === 'same') {
+      // Print that changes under a steady camera is no drift, but the next page being uncovered.
+      if (likeness === 'same' || !isSteady) shot.page.follow(now.ink);
       return shot.fate;
     }
 
     const stillMs = now.time - settled.time;
     if (isCutOff(now.corners) && stillMs < CUT_OFF_HOLD_MS) return 'cutOff';
-    return stillMs < holdMs ? 'moving' : 'ready';
+    return stillMs < holdMs || identity === 'unsure' ? 'moving' : 'ready';
   }
 
   function see(frame: LiveFrame, found: Corners | null, time: number, holdMs: number): Sight {
@@ -95,7 +90,7 @@ export function createAutoCapture() {
 
     /** The page in view is being photographed, whether by auto-capture or by a tap. */
     noteCaptured(): void {
-      shot = latest && { ink: latest.ink, fate: 'captured' };
+      shot = latest && { page: rememberPage(latest.ink), fate: 'captured' };
     },
 
     /** That photo failed or was taken back. The page is offered again, but not captured unasked. */

@@ -17,10 +17,15 @@ export const UNKNOWN = 32767;
 const BLOCKS = CELLS / 2;
 /** Paper is even where its darkest neighbour has this share of its brightest one's light. */
 const EVEN_PAPER = 0.8;
+/** The edge of a shadow shows in the pattern up to this many blocks away. */
+const EDGE_REACH = 3;
 /** Darker paper is brightened no further, or the camera's noise would pass for print. */
 const DIM_PAPER = 140 * PIXELS_PER_CELL;
 /** A cell's pattern is the sum of eight cells, less that of eight others. */
 const THOUSANDTHS_PER_CELL = 1000 / 8;
+/** Gains are whole numbers, because an interpreter is slow with fractions. */
+const GAIN_BITS = 12;
+const FULL_GAIN = THOUSANDTHS_PER_CELL << GAIN_BITS;
 /** Uncapped, the two ends of a heading would outweigh all the letters between them. */
 const BOLDEST = 40;
 
@@ -35,28 +40,31 @@ function brightestOfEachBlock(tones: Int16Array): Int16Array {
   return blocks;
 }
 
-/** The brightest or darkest of each block and its four neighbours. */
-function spread(blocks: Int16Array, pick: (...values: number[]) => number): Int16Array {
-  const picked = blocks.slice();
+/** The brightest or darkest of each block and the four that lie `reach` blocks away from it. */
+function spread(blocks: Int16Array, pick: typeof Math.max, reach: number): Int16Array {
+  const picked = new Int16Array(blocks.length);
   const side = BLOCKS;
-  for (let row = 1; row < side - 1; row++) {
-    for (let at = row * side + 1, end = at + side - 2; at < end; at++) {
-      const above = at - side;
-      const below = at + side;
-      picked[at] = pick(blocks[above], blocks[at - 1], blocks[at], blocks[at + 1], blocks[below]);
+  const last = side - 1;
+  for (let y = 0, at = 0; y < side; y++) {
+    const up = Math.min(reach, y) * side;
+    const down = Math.min(reach, last - y) * side;
+    for (let x = 0; x < side; x++, at++) {
+      const left = blocks[at - (x < reach ? x : reach)];
+      const right = blocks[at + (x + reach > last ? last - x : reach)];
+      picked[at] = pick(blocks[at - up], left, blocks[at], right, blocks[at + down]);
     }
   }
   return picked;
 }
 
-/** The paper's brightness in each block with the print wiped off, or 0 where it is uneven. */
-function evenPaper(tones: Int16Array): Int16Array {
-  const lightest = spread(brightestOfEachBlock(tones), Math.max);
-  const paper = spread(lightest, Math.min);
-  // Twice, because taking the brightest has moved each shadow's edge inwards.
-  const darkest = spread(spread(paper, Math.min), Math.min);
+/** For each block, what to multiply its pattern by to allow for the light, or 0 if it is uneven. */
+function gainsFor(tones: Int16Array): Int16Array {
+  const lightest = spread(brightestOfEachBlock(tones), Math.max, 1);
+  // Spreading the light wipes off the print, and taking it back leaves shadows where they were.
+  const paper = spread(lightest, Math.min, 1);
+  const darkest = spread(paper, Math.min, EDGE_REACH);
   return paper.map((level, block) =>
-    darkest[block] < EVEN_PAPER * lightest[block] ? 0 : Math.max(level, DIM_PAPER),
+    darkest[block] < EVEN_PAPER * lightest[block] ? 0 : FULL_GAIN / Math.max(level, DIM_PAPER),
   );
 }
 
@@ -72,15 +80,17 @@ function pairDifferences(cells: Int16Array, step: number): Int16Array {
 
 export function mapInk(frame: GreyImage, corners: Corners): InkMap {
   const tones = samplePage(frame, corners);
-  const paper = evenPaper(tones);
-  const ink = pairDifferences(pairDifferences(tones, 1), CELLS);
-  for (let y = 0, cell = 0, side = CELLS; y < side; y++) {
-    const firstBlock = (y >> 1) * BLOCKS;
-    for (let x = 0; x < side; x++, cell++) {
-      const level = paper[firstBlock + (x >> 1)];
-      const value = ((ink[cell] * THOUSANDTHS_PER_CELL) / level) | 0;
-      const capped = value > BOLDEST ? BOLDEST : value < -BOLDEST ? -BOLDEST : value;
-      ink[cell] = level === 0 ? UNKNOWN : capped;
+  const gains = gainsFor(tones);
+  const pattern = pairDifferences(pairDifferences(tones, 1), CELLS);
+
+  const ink = new Int16Array(pattern.length).fill(UNKNOWN);
+  for (let y = 0, cell = 0; y < CELLS; y++) {
+    const rowGains = gains.subarray((y >> 1) * BLOCKS);
+    for (let x = 0; x < CELLS; x++, cell++) {
+      const gain = rowGains[x >> 1];
+      if (gain === 0) continue;
+      const value = (pattern[cell] * gain) >> GAIN_BITS;
+      ink[cell] = value > BOLDEST ? BOLDEST : value < -BOLDEST ? -BOLDEST : value;
     }
   }
   return ink;

@@ -9,42 +9,41 @@ export const PIXELS_PER_CELL = 9;
 const STRETCH = CELLS / 5;
 /** Positions are whole numbers of 256ths of a pixel, because an interpreter is slow with fractions. */
 const BITS = 8;
-const FRACTION = 2 ** BITS - 1;
+const PIXEL = 2 ** BITS;
+const FRACTION = PIXEL - 1;
 
 /** Where the three pixels around a point begin, kept inside the frame. */
 function position(share: number, length: number): number {
   const start = Math.max(0, Math.min(length - 4, share * length - 1.5));
-  return Math.round(start * 2 ** BITS);
+  return Math.round(start * PIXEL);
 }
 
-/** Sums a square of three pixels a side, which may begin part of the way into a pixel. */
-function squareSums({ pixels, width }: GreyImage): (x: number, y: number) => number {
-  const [first, second, third, fourth] = [0, 1, 2, 3].map((nth) => pixels.subarray(nth));
+/** Sums a square of three pixels a side. It begins within a pixel, so touches four rows: a to d. */
+function squareSum(columns: Uint8Array[], width: number, x: number, y: number): number {
+  const { 0: left, 1: second, 2: third, 3: right } = columns;
+  const a = (y >> BITS) * width + (x >> BITS);
+  const b = a + width;
+  const c = b + width;
+  const d = c + width;
+  const entering = x & FRACTION;
+  const leaving = PIXEL - entering;
 
-  function rowSum(at: number, fraction: number): number {
-    const leftmost = first[at];
-    return leftmost + second[at] + third[at] + (((fourth[at] - leftmost) * fraction) >> BITS);
-  }
-
-  return (x, y) => {
-    const at = (y >> BITS) * width + (x >> BITS);
-    const across = x & FRACTION;
-    const top = rowSum(at, across);
-    const between = rowSum(at + width, across) + rowSum(at + 2 * width, across);
-    const bottom = rowSum(at + 3 * width, across);
-    return top + between + (((bottom - top) * (y & FRACTION)) >> BITS);
-  };
+  const top = left[a] * leaving + ((second[a] + third[a]) << BITS) + right[a] * entering;
+  const bottom = left[d] * leaving + ((second[d] + third[d]) << BITS) + right[d] * entering;
+  const centre = (second[b] + third[b] + second[c] + third[c]) << BITS;
+  const sides = (left[b] + left[c]) * leaving + (right[b] + right[c]) * entering;
+  return (top + centre + sides + (((bottom - top) * (y & FRACTION)) >> BITS)) >> BITS;
 }
 
 /** The page as seen square on: for each cell, the sum of the pixels around its centre. */
-export function samplePage(frame: GreyImage, corners: Corners): Int16Array {
+export function samplePage({ pixels, width, height }: GreyImage, corners: Corners): Int16Array {
   const toFrame = homographyOnto(corners);
-  const sumAt = squareSums(frame);
+  const columns = [0, 1, 2, 3].map((nth) => pixels.subarray(nth));
   const tones = new Int16Array(CELLS * CELLS);
 
   function locate(column: number, row: number) {
     const point = project(toFrame, { x: (column + 0.5) / CELLS, y: (row + 0.5) / CELLS });
-    return { x: position(point.x, frame.width), y: position(point.y, frame.height) };
+    return { x: position(point.x, width), y: position(point.y, height) };
   }
 
   for (let row = 0, cell = 0; row < CELLS; row++) {
@@ -54,7 +53,7 @@ export function samplePage(frame: GreyImage, corners: Corners): Int16Array {
       const stepX = Math.trunc((next.x - x) / STRETCH);
       const stepY = Math.trunc((next.y - y) / STRETCH);
       for (const end = cell + STRETCH; cell < end; cell++, x += stepX, y += stepY) {
-        tones[cell] = sumAt(x, y);
+        tones[cell] = squareSum(columns, width, x, y);
       }
     }
   }

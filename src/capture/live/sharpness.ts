@@ -2,7 +2,7 @@ import type { GreyImage } from '@/imaging/GreyImage';
 import { inPixels } from '@/imaging/perspective';
 import type { Corners } from '@/model/geometry';
 
-const SCAN_LINES = 16;
+const SCAN_LINES = 12;
 /** In pixels beyond the page, so that its own border counts: a blank page has no other edges. */
 const OVERSHOOT = 8;
 /** A smaller rise or fall in grey is noise. */

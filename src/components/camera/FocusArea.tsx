@@ -24,7 +24,7 @@ export function FocusArea({ onFocus }: { onFocus(point: Point): void }) {
   const tap = Gesture.Tap()
     .withTestId('focus')
     .runOnJS(true)
-    .onStart(({ x, y }) => {
+    .onEnd(({ x, y }) => {
       onFocus({ x, y });
       setPoint({ x, y });
       opacity.set(1);

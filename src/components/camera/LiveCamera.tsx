@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Sight } from '@/capture/live/autoCapture';
 import { HINTS } from '@/capture/live/hints';
-import type { LiveScanner } from '@/capture/live/liveScanner';
 import { LightStatusBar, Screen } from '@/components/ui';
 import type { useCameraStatus } from '@/hooks/camera/useCameraStatus';
 import { useLiveScan } from '@/hooks/camera/useLiveScan';
@@ -30,19 +29,19 @@ const GOOD_PAGE: Sight[] = ['ready', 'captured', ...OFFERS_TO_ADD];
 interface LiveCameraProps {
   camera: ReturnType<typeof useCameraStatus>;
   session: ScanSession;
-  scanner: LiveScanner;
 }
 
-export function LiveCamera({ camera, session, scanner }: LiveCameraProps) {
+export function LiveCamera({ camera, session }: LiveCameraProps) {
   const { Viewfinder } = useApp().services.camera;
   const viewfinder = useRef<ViewfinderHandle>(null);
   const [isAuto] = useSetting('autoCapture');
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const canShoot = camera.status === 'ready' && !session.isFull && !session.isPaused;
+  const isReady = camera.status === 'ready';
+  const canShoot = isReady && !session.isFull && !session.isPaused;
 
-  const shutter = useShutter(viewfinder, scanner, session.addPhoto);
+  const shutter = useShutter(viewfinder, session.scanner, session.addPhoto);
   const mode = session.isBatch ? 'batch' : 'single';
-  const { outline, hint, onFrame } = useLiveScan(scanner, mode, () => {
+  const { outline, hint, onFrame } = useLiveScan(session.scanner, mode, () => {
     if (isAuto && canShoot) shutter.press('auto');
   });
 
@@ -57,6 +56,7 @@ export function LiveCamera({ camera, session, scanner }: LiveCameraProps) {
     if (shutter.isShooting) return { text: HINTS.moving };
     if (session.isFull) return { text: 'Page limit reached' };
     if (camera.status === 'interrupted') return { text: 'The camera is busy. Waiting for it…' };
+    if (!isReady) return { text: 'Starting the camera…' };
     const onPress = canShoot && OFFERS_TO_ADD.includes(hint) ? pressShutter : undefined;
     return { text: HINTS[hint], onPress };
   }
@@ -81,7 +81,7 @@ export function LiveCamera({ camera, session, scanner }: LiveCameraProps) {
               onFrame={session.isPaused ? ignoreFrame : onFrame}
             />
           )}
-          <PageOutline outline={outline} isGood={GOOD_PAGE.includes(hint)} />
+          {isReady && <PageOutline outline={outline} isGood={GOOD_PAGE.includes(hint)} />}
           <FocusArea onFocus={(point) => viewfinder.current?.focusAt(point)} />
           {!session.isPaused && <StatusPill {...status()} />}
         </View>

@@ -1,12 +1,18 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { placeInView } from '@/capture/live/placeInView';
 import { FULL_FRAME, type Corners, type Size } from '@/model/geometry';
 
+/** Linear, but never backwards: an animation's first frame can be stamped before its start. */
+function evenly(progress: number): number {
+  'worklet';
+  return Math.max(0, progress);
+}
+
 /** About the time between two frames, so that the outline glides from each to the next. */
-const GLIDE = { duration: 90, easing: Easing.linear };
+const GLIDE = { duration: 90, easing: evenly };
 const FADE = { duration: 150 };
 
 export type Outline = ReturnType<typeof useOutline>;
@@ -21,12 +27,15 @@ export function useOutline() {
   /** Each corner's x and y in turn, in points. */
   const coordinates = useSharedValue(coordinatesOf(FULL_FRAME));
   const opacity = useSharedValue(0);
+  const isShown = useRef(false);
 
   function show(corners: Corners | null, frame: Size): void {
     if (corners) {
-      coordinates.set(withTiming(coordinatesOf(placeInView(corners, frame, view)), GLIDE));
+      const place = coordinatesOf(placeInView(corners, frame, view));
+      coordinates.set(isShown.current ? withTiming(place, GLIDE) : place);
     }
-    opacity.set(withTiming(corners ? 1 : 0, FADE));
+    if (isShown.current !== (corners !== null)) opacity.set(withTiming(corners ? 1 : 0, FADE));
+    isShown.current = corners !== null;
   }
 
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) => setView(nativeEvent.layout);

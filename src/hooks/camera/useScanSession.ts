@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { createLiveScanner } from '@/capture/live/liveScanner';
 import type { Placement } from '@/model/draft';
 import { allowsBatch } from '@/rules/plans';
 import { countOf } from '@/rules/plural';
@@ -25,7 +26,7 @@ export function usePlacement(): Placement {
 
 /** What one visit to the camera does to the draft, and where it leads. */
 export function useScanSession() {
-  const { scanStore } = useApp();
+  const { scanStore, services } = useApp();
   const { draft, pageLimit, ...scan } = useStore(scanStore);
   const { confirm, notify } = useMessages();
   const attempt = useAttempt();
@@ -37,12 +38,19 @@ export function useScanSession() {
   const [earlierIds] = useState(() => new Set(pages.map((page) => page.id)));
   const [isBatch, setIsBatch] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
+  // It outlives a restart of the camera, so that the last page is not captured again.
+  const [scanner] = useState(() => createLiveScanner(services.edgeDetector));
+  const hasLeft = useRef(false);
   const isRetake = placement.retake !== undefined;
 
-  function openReview(): void {
+  /** Once only, or a double tap would close the screen behind this one too. */
+  function leave(navigate: () => void): void {
+    if (!hasLeft.current) navigate();
+    hasLeft.current = true;
     setIsPaused(true);
-    router.dismissTo('/review');
   }
+
+  const openReview = () => leave(() => router.dismissTo('/review'));
 
   async function addPhoto(uri: string): Promise<void> {
     await scan.addCapture(uri, placement);
@@ -59,6 +67,7 @@ export function useScanSession() {
 
   async function takeBack(pageId: string): Promise<void> {
     if (!(await attempt(() => scan.removePage(pageId)))) return;
+    scanner.noteDropped();
     notify('Page taken back.', { label: 'Undo', onPress: () => attempt(scan.undoRemove) });
   }
 
@@ -77,13 +86,15 @@ export function useScanSession() {
   }
 
   async function close(): Promise<void> {
+    if (hasLeft.current) return;
     const isOverReview = navigation.getState()?.routes.some(({ name }) => name === 'review');
     setIsPaused(true);
-    if (isOverReview || (await offerToDiscard())) goBack();
+    if (isOverReview || (await offerToDiscard())) leave(goBack);
     else setIsPaused(false);
   }
 
   return {
+    scanner,
     pageCount: pages.length,
     pageLimit,
     /** The latest page of this visit. */

@@ -2,7 +2,7 @@ import { startingAt } from '@/imaging/perspective';
 
 import { startFilm } from '../../support/live/film';
 import { lyingOn, ON_DESK, type Scene } from '../../support/live/scenes';
-import { blankSheet, LETTERS, sparseSheet, typedSheet } from '../../support/live/sheets';
+import { blankSheet, LETTERS, sparseSheet, squared, typedSheet } from '../../support/live/sheets';
 
 const first: Scene = { sheet: typedSheet(1) };
 const second: Scene = { sheet: typedSheet(2) };
@@ -79,7 +79,7 @@ describe('a new page', () => {
   test.each([
     ['a sheet', ON_DESK, LETTERS.body],
     ['a card', lyingOn({ x: 0.15, y: 0.35, w: 0.7, h: 0.33 }), LETTERS.card],
-    ['a receipt', lyingOn({ x: 0.37, y: 0.04, w: 0.26, h: 0.9 }), LETTERS.receipt],
+    ['a receipt', lyingOn({ x: 0.32, y: 0.04, w: 0.36, h: 0.9 }), LETTERS.receipt],
     ['a page that fills the frame', lyingOn({ x: -0.08, y: -0.05, w: 1.16, h: 1.1 }), LETTERS.body],
   ])('%s is told from a look-alike in the same place', async (_, corners, letter) => {
     const film = await filmAfterCapturing({ sheet: typedSheet(1, letter), corners });
@@ -95,6 +95,14 @@ describe('a new page', () => {
     for (const seed of [1, 2, 3, 4]) await film.show({ sheet: sparseSheet(seed) });
 
     expect(film.captureTimes()).toHaveLength(4);
+  });
+
+  test('pages of squared paper are told apart by what is written on them', async () => {
+    const film = await filmAfterCapturing({ sheet: squared(sparseSheet(1)) });
+
+    await film.show({ sheet: squared(sparseSheet(2)) });
+
+    expect(film.captureTimes()).toHaveLength(2);
   });
 
   test('a page that is uncovered bit by bit, with no hand in view, is captured', async () => {

@@ -40,9 +40,14 @@ function isWithin({ x, y }: Point, box: Box): boolean {
   return x >= box.x && x < box.x + box.w && y >= box.y && y < box.y + box.h;
 }
 
-function inkAt({ ink }: Sheet, { x, y }: Point): number {
-  const at = floor(y * (SHEET.height - 1)) * SHEET.width + floor(x * (SHEET.width - 1));
-  return (ink[at] + ink[at + 1] + ink[at + SHEET.width] + ink[at + SHEET.width + 1]) / 4;
+/** The mean over two spots a side, wherever between spots they begin. */
+function inkAt({ ink }: Sheet, point: Point): number {
+  const { width, height } = SHEET;
+  const x = point.x * (width - 2);
+  const y = point.y * (height - 2);
+  const row = (at: number) => ink[at] * (1 - (x % 1)) + ink[at + 1] + ink[at + 2] * (x % 1);
+  const top = floor(y) * width + floor(x);
+  return (row(top) * (1 - (y % 1)) + row(top + width) + row(top + 2 * width) * (y % 1)) / 4;
 }
 
 /** What lies at a point that is given from 0 to 1 on the page. */

@@ -18,7 +18,7 @@ export const LETTERS = {
   body: { width: 2, height: 4 },
   heading: { width: 3, height: 9 },
   card: { width: 3, height: 20 },
-  receipt: { width: 6, height: 4 },
+  receipt: { width: 8, height: 4 },
 };
 
 const MARGIN = 42;
@@ -56,4 +56,13 @@ export function sparseSheet(seed: number): Sheet {
   printLine(sheet, seededRandom(seed), 70, LETTERS.heading);
   printLine(sheet, seededRandom(0), SHEET.height - MARGIN, LETTERS.body);
   return sheet;
+}
+
+/** The same print on the squared paper of an exercise book. */
+export function squared(sheet: Sheet): Sheet {
+  const isRuled = (position: number) => position % 13 === 0;
+  const ink = sheet.ink.map((darkness, at) =>
+    isRuled(at % SHEET.width) || isRuled(Math.floor(at / SHEET.width)) ? 0.4 : darkness,
+  );
+  return { ...sheet, ink };
 }
