@@ -9,10 +9,12 @@ import { isConvex, isInFrame, mapCorners } from '../perspective';
 import type { SkiaApi } from '../skia';
 import { fitToPhoto } from './fitToPhoto';
 import { fromTopLeft } from './fromTopLeft';
+import { isPrintedBox } from './isPrintedBox';
 import { isScreenshotOrScan } from './isScreenshotOrScan';
 import { inputFromFrame } from './modelInput';
 import { openUnseenSides } from './openUnseenSides';
 import type { PageGuess } from './PageGuess';
+import { probeSides } from './probeSides';
 import { readPage } from './readPage';
 import { searchPhoto } from './searchPhoto';
 import { seenSides } from './seenSides';
@@ -38,8 +40,9 @@ function chooseCrop(skia: SkiaApi, photo: SkImage, guess: PageGuess): Corners | 
   const isSeen = seenSides(guess);
   if (!isSeen.includes(true)) return FULL_FRAME;
 
-  const fitted = fitToPhoto(skia, photo, guess.corners);
-  if (isScreenshotOrScan(skia, photo, fitted)) return FULL_FRAME;
+  const sides = probeSides(skia, photo, guess.corners);
+  const fitted = fitToPhoto(sides);
+  if (isPrintedBox(sides) || isScreenshotOrScan(skia, photo, fitted)) return FULL_FRAME;
 
   const opened = openUnseenSides(fitted, isSeen, sizeOf(photo));
   const corners = mapCorners(opened, withoutNegligibleOverhang);

@@ -1,11 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Corners, Size } from '@/model/geometry';
+import { FULL_FRAME, type Corners, type Size } from '@/model/geometry';
 
 import { disposing } from '../disposing';
-import { readRgba, resizeImage, sizeOf } from '../images';
+import { readRgba, sizeOf } from '../images';
 import { homographyOnto, inPixels, invert, isInFrame, project } from '../perspective';
 import type { SkiaApi } from '../skia';
+import { warpImage } from '../warpImage';
 import { outwardOf, sidesOf } from './lines';
 
 const SAMPLES_A_SIDE = 64;
@@ -22,8 +23,9 @@ const LEVEL = 0.0044;
 /** The green channel, which is most of brightness, at points outside the outline. */
 function tonesAround(skia: SkiaApi, picture: SkImage, outline: Corners): number[] {
   const side = SAMPLES_A_SIDE;
-  const size = { width: side, height: side };
-  const rgba = disposing((own) => readRgba(own(resizeImage(skia, picture, size))));
+  // Not averaged, which would smooth a desk's grain and blur print into the ground.
+  const grid = { corners: FULL_FRAME, size: { width: side, height: side } };
+  const rgba = disposing((own) => readRgba(own(warpImage(skia, picture, grid))));
   const toOutline = invert(homographyOnto(outline));
   const tones: number[] = [];
   for (let row = 0; row < side; row++) {

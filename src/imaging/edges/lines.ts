@@ -1,6 +1,6 @@
 import type { Corners, Point } from '@/model/geometry';
 
-import { cross, distance, mapCorners, subtract } from '../perspective';
+import { cross, distance, subtract } from '../perspective';
 
 /** One side of an outline that runs clockwise. */
 export interface Side {
@@ -37,8 +37,11 @@ export function meet(first: Side, second: Side): Point {
   return pointAlong(first, cross(gap, heading) / cross(directionOf(first), heading));
 }
 
+export function cornersOf([first, second, third, fourth]: Side[]): Corners {
+  return [meet(fourth, first), meet(first, second), meet(second, third), meet(third, fourth)];
+}
+
 /** Moves each side on its own, and returns the corners where they then meet. */
 export function moveSides(corners: Corners, move: (side: Side, index: number) => Side): Corners {
-  const sides = sidesOf(corners).map(move);
-  return mapCorners(corners, (_, index) => meet(sides[(index + 3) % 4], sides[index]));
+  return cornersOf(sidesOf(corners).map(move));
 }

@@ -6,6 +6,8 @@ import { MAP_SIDE } from './pageMaps';
 
 /** A side on the frame's border is cheap to drop: it is often just where a corner was cut off. */
 const BORDER_DISCOUNT = 0.1;
+/** Unless the corner would then lie further off the frame than this. */
+const MAX_CUT_OFF = 0.2;
 const ROUNDING_ERROR = 1e-9;
 
 /** Keeps the points at which a path turns clockwise. */
@@ -58,7 +60,8 @@ function planDrop(polygon: Point[], index: number) {
 
   const addedArea = Math.abs(cross(directionOf(side), subtract(corner, side.from))) / 2;
   const onBorder = !isInFrame(pointAlong(side, 0.5), ROUNDING_ERROR);
-  return { index, corner, cost: addedArea * (onBorder ? BORDER_DISCOUNT : 1) };
+  const isCutOff = onBorder && isInFrame(corner, -MAX_CUT_OFF);
+  return { index, corner, cost: addedArea * (isCutOff ? BORDER_DISCOUNT : 1) };
 }
 
 /** Four corners around a blob: its hull, less the cheapest sides. */

@@ -112,7 +112,8 @@ describe('the whole frame is kept', () => {
     const screenshot = paintImage(skia, { width: 390, height: 840 }, (canvas) => {
       canvas.clear(skia.Color('#1450c8'));
       canvas.scale(3, 3);
-      drawPrint(skia, canvas, { x: 10, y: 10, w: 80, h: 18 }, 'white');
+      drawPrint(skia, canvas, { x: 10, y: 10, w: 110, h: 36 }, 'white');
+      drawPrint(skia, canvas, { x: 10, y: 230, w: 110, h: 48 }, 'white');
       fillBox(skia, canvas, { x: 10, y: 50, w: 110, h: 170 }, 'white');
       drawPrint(skia, canvas, { x: 18, y: 60, w: 94, h: 150 });
     });
