@@ -20,10 +20,10 @@ const INSIDE = mapCorners(FULL_FRAME, ({ x, y }) => ({
   y: BORDER + y * (1 - 2 * BORDER),
 }));
 
-/** In thousandths of the paper's brightness: above grain, and print that shows from the back. */
+/** In thousandths of the paper's brightness: anything fainter is grain. */
 const FAINTEST_INK = 20;
-/** Fewer cells than one word takes. */
-const MOST_SPECKS = 6;
+/** In cells: more than the corner of a shadow leaves, and fewer than a line of print. */
+const MOST_SPECKS = 20;
 
 const RGBA = { length: 4, green: 1 };
 
