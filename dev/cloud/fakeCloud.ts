@@ -66,7 +66,7 @@ export function createFakeCloud(remote: Files, device: Device): FakeCloud {
 
   const store = createCloudStore(
     {
-      name: 'cloud',
+      name: 'Fake Cloud',
       signIn: async () => {},
       status: async () => (behaviour.signedIn ? 'available' : 'unavailable'),
       hidden: openFolder('hidden'),

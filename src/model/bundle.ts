@@ -46,7 +46,7 @@ const libraryEntrySchema = z
     item: libraryItemSchema.nullable(),
     /** Counts deletions and revivals. */
     life: z.int(),
-    /** Counts the edits of each field within this life. */
+    /** Grows with each edit of a field within this life. */
     revisions: z.record(z.string(), z.int()),
   })
   .refine(({ id, item }) => item === null || item.fields.id === id);

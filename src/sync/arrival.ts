@@ -34,8 +34,9 @@ export async function storeBundle(
   id: string,
   bundle: Bundle,
   syncState: ScanDocument['syncState'],
+  now: number,
 ): Promise<void> {
-  await storeDocumentContent(transaction, id, bundle.content, syncState);
+  await storeDocumentContent(transaction, id, bundle.content, syncState, now);
   await putSyncRecord(transaction, recordOf(id, bundle, syncState === 'synced'));
 }
 
@@ -63,11 +64,11 @@ export async function commitArrival(
   { db, services, mayGoOn }: SyncContext,
   arrival: Arrival,
   kept: Bundle,
-  store: (transaction: Transaction) => Promise<void>,
+  store: (transaction: Transaction, now: number) => Promise<void>,
 ): Promise<void> {
   const isStored = await db.write(async (transaction) => {
     if (!mayGoOn() || !(await isUntouched(transaction, arrival))) return false;
-    await store(transaction);
+    await store(transaction, services.clock.now());
     return true;
   });
   if (isStored) await removeOtherImages(services.files, arrival, kept);

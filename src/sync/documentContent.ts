@@ -43,13 +43,16 @@ async function listBundlePages(reader: Reader, documentId: string): Promise<Bund
 export async function readDocumentContent(
   transaction: Transaction,
   documentId: string,
+  now: number,
 ): Promise<BundleContent> {
   const stored = await getDocument(transaction, documentId);
   if (!stored) return { kind: 'purged' };
 
   const { id, pageIds, pdfPath, syncState, ...document } = stored;
   const ownIds = [document.vaultId, ...document.tagIds];
-  const entries = (await currentEntries(transaction)).filter((entry) => ownIds.includes(entry.id));
+  const entries = (await currentEntries(transaction, now)).filter((entry) =>
+    ownIds.includes(entry.id),
+  );
   return { kind: 'document', document, pages: await listBundlePages(transaction, id), entries };
 }
 
@@ -58,11 +61,12 @@ export async function storeDocumentContent(
   id: string,
   content: BundleContent,
   syncState: ScanDocument['syncState'],
+  now: number,
 ): Promise<void> {
   if (content.kind !== 'document') return deleteDocument(transaction, id);
   const { document, pages, entries } = content;
 
-  await mergeIntoLibrary(transaction, entries);
+  await mergeIntoLibrary(transaction, entries, now);
   await reviveVault(transaction, document.vaultId, entries);
 
   const stored = await getDocument(transaction, id);

@@ -8,14 +8,17 @@ import type { LibraryEntry, LibraryItem } from '@/model/bundle';
 import { changedEntries, mergeEntries, withLocalEdits } from './libraryEntries';
 
 /** The vaults, tags and signatures as they are now, with the user's latest edits counted. */
-export async function currentEntries(transaction: Transaction): Promise<LibraryEntry[]> {
+export async function currentEntries(
+  transaction: Transaction,
+  now: number,
+): Promise<LibraryEntry[]> {
   const items: LibraryItem[] = [];
   for (const fields of await listVaults(transaction)) items.push({ kind: 'vault', fields });
   for (const fields of await listTags(transaction)) items.push({ kind: 'tag', fields });
   for (const fields of await listSignatures(transaction)) items.push({ kind: 'signature', fields });
 
   const stored = await listLibraryEntries(transaction);
-  const entries = withLocalEdits(stored, items);
+  const entries = withLocalEdits(stored, items, now);
   for (const entry of changedEntries(stored, entries)) await putLibraryEntry(transaction, entry);
   return entries;
 }
@@ -37,8 +40,9 @@ async function deleteItem(transaction: Transaction, id: string): Promise<void> {
 export async function mergeIntoLibrary(
   transaction: Transaction,
   theirs: LibraryEntry[],
+  now: number,
 ): Promise<void> {
-  const ours = await currentEntries(transaction);
+  const ours = await currentEntries(transaction, now);
   for (const entry of changedEntries(ours, mergeEntries(ours, theirs))) {
     await putLibraryEntry(transaction, entry);
     if (entry.item) await putItem(transaction, entry.item);

@@ -31,24 +31,31 @@ function inOrder(entries: Map<string, LibraryEntry>): LibraryEntry[] {
   return [...entries.values()].sort((one, other) => (one.id < other.id ? -1 : 1));
 }
 
-function withItem(entry: LibraryEntry, item: LibraryItem | null): LibraryEntry {
+function withItem(entry: LibraryEntry, item: LibraryItem | null, now: number): LibraryEntry {
   if (isEqual(entry.item, item)) return entry;
   if (!entry.item || !item) return entryOf(entry.id, entry.life + 1, item);
 
   const before = fieldsOf(entry.item);
   const revisions = { ...entry.revisions };
   for (const [field, value] of Object.entries(item.fields)) {
-    if (!isEqual(before[field], value)) revisions[field] = (revisions[field] ?? 0) + 1;
+    if (isEqual(before[field], value)) continue;
+    // A new lock counts on from the time, so that the removal of some earlier lock cannot outrank it.
+    const isNewLock = field === 'locked' && value === true;
+    revisions[field] = Math.max((revisions[field] ?? 0) + 1, isNewLock ? now : 0);
   }
   return entryOf(entry.id, entry.life, item, revisions);
 }
 
 /** Counts what the user has made, changed and deleted since the entries were stored. */
-export function withLocalEdits(stored: LibraryEntry[], items: LibraryItem[]): LibraryEntry[] {
+export function withLocalEdits(
+  stored: LibraryEntry[],
+  items: LibraryItem[],
+  now: number,
+): LibraryEntry[] {
   const asNew = items.map((item) => entryOf(item.fields.id, 0, item));
   const entries = byId([...asNew, ...PRESET_ENTRIES, ...stored]);
   const current = byId(asNew);
-  return inOrder(entries).map((entry) => withItem(entry, current.get(entry.id)?.item ?? null));
+  return inOrder(entries).map((entry) => withItem(entry, current.get(entry.id)?.item ?? null, now));
 }
 
 function mergeEntry(ours: LibraryEntry, theirs: LibraryEntry): LibraryEntry {

@@ -25,7 +25,7 @@ export function localBundle(
   return db.writeQuietly(async (transaction) => {
     if (await isDocumentBusy(transaction, id)) return 'busy';
 
-    const content = await readDocumentContent(transaction, id);
+    const content = await readDocumentContent(transaction, id, services.clock.now());
     const held = await getSyncRecord(transaction, id);
     if (!held && content.kind === 'purged') return null;
     if (held?.stamp === stampOf(content)) return bundleOf(held, content);

@@ -61,11 +61,11 @@ export async function receiveConflict(
   // A merge uploads its images afresh, since either side may be removing what the other needs.
   const merged = { ...winner, version, images: {} };
 
-  await commitArrival(context, arrival, merged, async (transaction) => {
-    await storeBundle(transaction, id, merged, 'local');
+  await commitArrival(context, arrival, merged, async (transaction, now) => {
+    await storeBundle(transaction, id, merged, 'local', now);
     if (!newCopy) return;
-    await storeBundle(transaction, newCopy.id, newCopy.bundle, 'conflict');
-    await lockAlike(transaction, [id, newCopy.id], services.clock.now());
+    await storeBundle(transaction, newCopy.id, newCopy.bundle, 'conflict', now);
+    await lockAlike(transaction, [id, newCopy.id], now);
   });
   return null;
 }

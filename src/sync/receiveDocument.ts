@@ -19,8 +19,8 @@ async function receiveUpdate(context: SyncContext, arrival: Arrival): Promise<Sy
   if (problem) return problem;
 
   const { id, remote } = arrival;
-  await commitArrival(context, arrival, remote, (transaction) =>
-    storeBundle(transaction, id, remote, 'synced'),
+  await commitArrival(context, arrival, remote, (transaction, now) =>
+    storeBundle(transaction, id, remote, 'synced', now),
   );
   return null;
 }

@@ -11,14 +11,14 @@ function entriesOf({ content }: Bundle): LibraryEntry[] {
 }
 
 /** Takes in everything but the deletions, which wait until the documents have left their vaults. */
-export function receiveLibraryEdits({ db }: SyncContext, remote: Bundle): Promise<void> {
+export function receiveLibraryEdits({ db, services }: SyncContext, remote: Bundle): Promise<void> {
   const living = entriesOf(remote).filter(({ item }) => item !== null);
-  return db.write((transaction) => mergeIntoLibrary(transaction, living));
+  return db.write((transaction) => mergeIntoLibrary(transaction, living, services.clock.now()));
 }
 
 export async function receiveLibrary({ db, services }: SyncContext, remote: Bundle): Promise<void> {
   await db.write(async (transaction) => {
-    await mergeIntoLibrary(transaction, entriesOf(remote));
+    await mergeIntoLibrary(transaction, entriesOf(remote), services.clock.now());
 
     const held = await getSyncRecord(transaction, LIBRARY_BUNDLE_ID);
     if (!held || includesVersion(remote.version, held.version.id)) {
@@ -32,9 +32,10 @@ export async function receiveLibrary({ db, services }: SyncContext, remote: Bund
 
 async function unsentLibrary(
   transaction: Transaction,
-  newId: () => string,
+  { clock, newId }: SyncContext['services'],
 ): Promise<Bundle | null> {
-  const content = { kind: 'library' as const, entries: await currentEntries(transaction) };
+  const entries = await currentEntries(transaction, clock.now());
+  const content = { kind: 'library' as const, entries };
   const held = await getSyncRecord(transaction, LIBRARY_BUNDLE_ID);
   if (held?.stamp === stampOf(content)) return held.pushed ? null : bundleOf(held, content);
 
@@ -44,7 +45,7 @@ async function unsentLibrary(
 }
 
 export async function sendLibrary({ db, services, mayGoOn }: SyncContext): Promise<void> {
-  const bundle = await db.writeQuietly((transaction) => unsentLibrary(transaction, services.newId));
+  const bundle = await db.writeQuietly((transaction) => unsentLibrary(transaction, services));
   if (!bundle) return;
   await services.syncStore.push(LIBRARY_BUNDLE_ID, bundle, mayGoOn);
   await db.writeQuietly((transaction) => setPushed(transaction, [LIBRARY_BUNDLE_ID], true));

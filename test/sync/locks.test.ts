@@ -1,7 +1,7 @@
 import { listVaults } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 
-import { MINUTE } from '../fakes/clock';
+import { DAY, MINUTE } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import {
   createRemote,
@@ -84,3 +84,29 @@ test.each([
     expect(documents.map(({ vaultId }) => vaultId)).toEqual([locked.id, locked.id]);
   },
 );
+
+test('a new lock is not removed by another device’s earlier lock and its removal', async () => {
+  const { phone, tablet } = await openSyncedPair();
+  for (const locked of [true, false]) {
+    await saveVault(phone, { id: PRESET_VAULT_IDS.ids, locked });
+    await sync(phone);
+  }
+  tablet.services.clock.set(tablet.services.clock.now() + MINUTE);
+  const locked = await saveVault(tablet, { id: PRESET_VAULT_IDS.ids, locked: true });
+
+  await sync(tablet);
+
+  expect(await listVaults(tablet.db)).toContainEqual(locked);
+});
+
+test('a lock can be removed on a device whose clock is behind', async () => {
+  const { phone, tablet } = await openSyncedPair();
+  await saveVault(phone, { id: PRESET_VAULT_IDS.ids, locked: true });
+  await sync(phone, tablet);
+  tablet.services.clock.set(tablet.services.clock.now() - DAY);
+
+  const open = await saveVault(tablet, { id: PRESET_VAULT_IDS.ids, locked: false });
+  await sync(tablet, phone);
+
+  expect(await listVaults(phone.db)).toContainEqual(open);
+});
