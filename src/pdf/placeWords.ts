@@ -3,18 +3,14 @@ import type { OcrBlock } from '@/model/page';
 import { isRightToLeft, needsSpaceBetween } from '@/rules/scripts';
 import { splitIntoLines } from '@/rules/textLines';
 
+import { alignBoxes } from './alignBoxes';
+
 export interface PlacedWord {
   /** The characters as they stand on the page, from left to right. */
   glyphs: string;
   box: Box;
   isFollowedBySpace: boolean;
 }
-
-/**
- * Words share a baseline while together they are at most this much taller than the tallest.
- * Arabic words reach much further above and below their line.
- */
-const LEVEL_TOLERANCE = { usual: 1.35, arabic: 2 };
 
 /** In characters. A wider gap parts the cells of a table. */
 const WIDEST_CLOSED_GAP = 2;
@@ -28,30 +24,6 @@ function leftToRight(text: string): string {
   return (text.match(ORDERED_PART) ?? []).reverse().join('');
 }
 
-/**
- * Gives neighbours one top and bottom. A box hugs its letters, and a reader would take "on" and
- * "Play" for different lines. A slanting line gets several such steps.
- */
-function levelBoxes(boxes: Box[], tolerance: number): Box[] {
-  const steps: { boxes: Box[]; top: number; bottom: number; tallest: number }[] = [];
-  for (const box of boxes) {
-    const alone = { boxes: [box], top: box.y, bottom: box.y + box.h, tallest: box.h };
-    const step = steps[steps.length - 1];
-    const joined = step && {
-      boxes: [...step.boxes, box],
-      top: Math.min(step.top, alone.top),
-      bottom: Math.max(step.bottom, alone.bottom),
-      tallest: Math.max(step.tallest, alone.tallest),
-    };
-    const isLevel = joined && joined.bottom - joined.top <= tolerance * joined.tallest;
-    if (isLevel) steps[steps.length - 1] = joined;
-    else steps.push(alone);
-  }
-  return steps.flatMap((step) =>
-    step.boxes.map(({ x, w }) => ({ x, w, y: step.top, h: step.bottom - step.top })),
-  );
-}
-
 /** Readers take any gap for a space, so words that need none are made to touch. */
 function touchesNext(word: OcrBlock, next: OcrBlock | undefined): boolean {
   if (!next || needsSpaceBetween(word.text, next.text)) return false;
@@ -63,10 +35,8 @@ function touchesNext(word: OcrBlock, next: OcrBlock | undefined): boolean {
 function placeLine(line: OcrBlock[]): PlacedWord[] {
   const hasArabic = line.some((word) => isRightToLeft(word.text));
   const words = hasArabic ? [...line].sort((a, b) => a.box.x - b.box.x) : line;
-  const boxes = words.map((word) => word.box);
-  const tolerance = hasArabic ? LEVEL_TOLERANCE.arabic : LEVEL_TOLERANCE.usual;
 
-  return levelBoxes(boxes, tolerance).map((box, index) => {
+  return alignBoxes(words.map((word) => word.box)).map((box, index) => {
     const [word, next] = [words[index], words[index + 1]];
     const touches = touchesNext(word, next);
     return {
