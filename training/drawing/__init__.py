@@ -1,0 +1,1 @@
+"""Randomness, geometry and image helpers shared by documents and scenes."""
