@@ -2,7 +2,7 @@ import {
   Canvas,
   FilterMode,
   Group,
-  Image,
+  ImageShader,
   MipmapMode,
   Rect,
   useImage,
@@ -27,6 +27,7 @@ interface PageStageProps extends Pick<ViewProps, 'accessibilityActions' | 'onAcc
   overlay?: ReactNode;
 }
 
+/** Without mipmaps small print breaks up. An image shader uses them, where `<Image>` does not. */
 const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 /** A page on black. Give it the page's id as its key, so the last page's image never lingers. */
@@ -56,8 +57,9 @@ export function PageStage({ label, page, view, children, overlay, ...access }: P
       <Canvas style={styles.canvas}>
         <Group transform={transform}>
           <Group clip={sheet}>
-            <Rect rect={sheet} color={colours.paper} />
-            <Image image={image} rect={sheet} fit="fill" sampling={SMOOTH} />
+            <Rect rect={sheet} color={colours.paper}>
+              {image && <ImageShader image={image} rect={sheet} fit="fill" sampling={SMOOTH} />}
+            </Rect>
             {children}
           </Group>
         </Group>
