@@ -9,11 +9,11 @@ export function findPage(draft: Draft | null, pageId: string | undefined): Draft
   return draft?.pages.find((page) => page.id === pageId);
 }
 
-/** A retake keeps its page's filter and rotation. A placement that names no page means the end. */
+/** A retake keeps its page's rotation. A placement that names no page means the end. */
 export function placePage(draft: Draft, page: DraftPage, placement: Placement): Draft {
   const old = findPage(draft, placement.retake);
   if (old) {
-    const retaken = { ...page, filter: old.filter, rotation: old.rotation };
+    const retaken = { ...page, rotation: old.rotation };
     return { ...draft, pages: draft.pages.map((other) => (other === old ? retaken : other)) };
   }
 

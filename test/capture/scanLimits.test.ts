@@ -101,6 +101,17 @@ test.each([
   },
 );
 
+test('a retake after Pro has lapsed does not inherit Enhanced', async () => {
+  const app = await openTestApp({ pro: true });
+  const id = await capture(app);
+  await scanOf(app).setFilter([id], 'enhanced');
+  await setPro(app, false);
+
+  await capture(app, { retake: id });
+
+  expect(draftPages(app)[0].filter).toBe('original');
+});
+
 test('a scan begun under Pro can be saved whole after Pro lapses', async () => {
   const app = await openTestApp({ pro: true });
   await spendTodaysScans(app);

@@ -1,4 +1,4 @@
-import { placePage } from '@/capture/draftEdits';
+import { findPage, placePage } from '@/capture/draftEdits';
 import type { DraftKeeper } from '@/capture/draftKeeper';
 import { newDraftPage, newScanDraft } from '@/capture/newDraft';
 import { requireRoom } from '@/capture/scanLimits';
@@ -23,7 +23,9 @@ export async function addPage(
   { uri, isUpright, placement, openVaultId }: NewPhoto,
 ): Promise<string> {
   const { files, photos, newId } = services;
-  const filter = usableFilter(planStore.getState().plan, settingsStore.getState().defaultFilter);
+  const retaken = findPage(keeper.current(), placement.retake);
+  const wantedFilter = retaken?.filter ?? settingsStore.getState().defaultFilter;
+  const filter = usableFilter(planStore.getState().plan, wantedFilter);
   const id = newId();
 
   try {
