@@ -1,13 +1,15 @@
 import {
   Canvas,
+  createPicture,
   FilterMode,
   Group,
-  ImageShader,
   MipmapMode,
+  Picture,
   Rect,
   useImage,
+  type SkImage,
 } from '@shopify/react-native-skia';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
@@ -27,8 +29,17 @@ interface PageStageProps extends Pick<ViewProps, 'accessibilityActions' | 'onAcc
   overlay?: ReactNode;
 }
 
-/** Without mipmaps small print breaks up. An image shader uses them, where `<Image>` does not. */
-const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
+/** Skia's `<Image>` ignores mipmaps, and small print breaks up without them. */
+function SmoothImage({ image }: { image: SkImage }) {
+  const picture = useMemo(
+    () =>
+      createPicture((canvas) =>
+        canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear),
+      ),
+    [image],
+  );
+  return <Picture picture={picture} />;
+}
 
 /** A page on black. Give it the page's id as its key, so the last page's image never lingers. */
 export function PageStage({ label, page, view, children, overlay, ...access }: PageStageProps) {
@@ -57,9 +68,8 @@ export function PageStage({ label, page, view, children, overlay, ...access }: P
       <Canvas style={styles.canvas}>
         <Group transform={transform}>
           <Group clip={sheet}>
-            <Rect rect={sheet} color={colours.paper}>
-              {image && <ImageShader image={image} rect={sheet} fit="fill" sampling={SMOOTH} />}
-            </Rect>
+            <Rect rect={sheet} color={colours.paper} />
+            {image && <SmoothImage image={image} />}
             {children}
           </Group>
         </Group>
