@@ -4,7 +4,7 @@ import { listAnnotations, replaceAnnotations } from '@/db/annotations';
 import type { Reader, Transaction } from '@/db/Database';
 import { deleteDocument, getDocument, putDocument } from '@/db/documents';
 import { listPages, replacePages } from '@/db/pages';
-import { markPdfPublishedElsewhere } from '@/db/publishedPdfs';
+import { markPdfPublishedElsewhere, markPdfUnpublished } from '@/db/publishedPdfs';
 import type { BundleContent, BundlePage } from '@/model/bundle';
 import type { ScanDocument } from '@/model/document';
 import type { Page } from '@/model/page';
@@ -74,8 +74,10 @@ export async function storeDocumentContent(
   const pdfPath = looksTheSame ? stored.pdfPath : null;
 
   await putDocument(transaction, { ...document, id, pdfPath, syncState });
-  if (!stored) await markPdfPublishedElsewhere(transaction, id);
   if (looksTheSame) return;
+
+  if (stored) await markPdfUnpublished(transaction, id);
+  else await markPdfPublishedElsewhere(transaction, id);
 
   await replacePages(
     transaction,

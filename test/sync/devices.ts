@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { listAnnotations, replaceAnnotations } from '@/db/annotations';
 import { deleteDocument, editDocument, getDocument, type DocumentChanges } from '@/db/documents';
 import { listPages, updatePage } from '@/db/pages';
@@ -9,6 +7,7 @@ import { listVaults, putVault } from '@/db/vaults';
 import { documentFilePath, documentFolder } from '@/model/paths';
 import type { Vault } from '@/model/vault';
 import type { Files } from '@/services/Files';
+import type { Services } from '@/services/Services';
 
 import { createFakeCloud } from '../../dev/cloud/fakeCloud';
 import { createNodeFiles } from '../../dev/node/files';
@@ -22,9 +21,9 @@ export const createRemote = () => createNodeFiles(makeTemporaryFolder());
 /** A Pro user's device with sync on. */
 export async function openDevice(
   remote: Files,
-  newId: () => string = randomUUID,
+  replaced: Partial<Services> = {},
 ): Promise<TestApp> {
-  const services = Object.assign(await createTestServices(), { newId });
+  const services = Object.assign(await createTestServices(), replaced);
   services.syncStore = createFakeCloud(remote, services);
   services.billing.grantPro();
   const app = await launch(services);

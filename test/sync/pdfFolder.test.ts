@@ -1,6 +1,8 @@
+import { getDocument } from '@/db/documents';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 
 import { addDocument } from '../support/addDocument';
+import { settle } from '../support/testApp';
 import { addNote, edit, openDevice, openSyncedPair, purge, saveVault, sync } from './devices';
 
 const pdfOf = (title: string, id: string) => `Flatleaf/${title} [${id.slice(0, 8)}].pdf`;
@@ -132,4 +134,22 @@ test('a twin that iCloud has numbered is taken out too', async () => {
   await sync(phone);
 
   expect(await remote.list('Flatleaf')).toEqual([]);
+});
+
+test('of two annotations made in the same instant, the winner’s is in the PDF', async () => {
+  const { remote, phone, tablet, id } = await openSyncedPair();
+  await addNote(phone, id, 'Approved');
+  await addNote(tablet, id, 'Declined');
+  await settle(phone);
+  await settle(tablet);
+  // The tie goes to the higher version id. The tablet uploads its PDF before it has seen the rival.
+  jest.spyOn(phone.services, 'newId').mockReturnValueOnce('ffffffff-ffff-4fff-8fff-ffffffffffff');
+  jest.spyOn(tablet.services.syncStore, 'fetchImages').mockResolvedValueOnce('waiting');
+
+  await sync(phone, tablet, tablet, tablet);
+
+  const { pdfPath } = await getDocument(tablet.db, id);
+  expect(await remote.checksum(pdfOf('Letter', id))).toBe(
+    await tablet.services.files.checksum(pdfPath),
+  );
 });
