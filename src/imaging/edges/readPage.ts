@@ -1,6 +1,6 @@
 import type { Corners } from '@/model/geometry';
 
-import { isConvex, mapCorners } from '../perspective';
+import { distance, isConvex, mapCorners } from '../perspective';
 import { fitToOutline } from './fitToOutline';
 import { largestBlob } from './largestBlob';
 import { nudgeCorner } from './nudgeCorner';
@@ -9,6 +9,8 @@ import { roughCorners } from './roughCorners';
 
 /** Values of the page map. What is only possibly a page is still worth a closer look. */
 const PAGE = { possible: 0.35, likely: 0.6, sure: 0.8 };
+/** Sides that were fitted nearly in line with each other meet much further away than this. */
+const MAX_MOVE = 0.25;
 
 /** The page that the model's maps show. Its corners run clockwise, from 0 to 1 on the maps. */
 export function readPage(maps: PageMaps): { corners: Corners; isSure: boolean } | null {
@@ -17,5 +19,7 @@ export function readPage(maps: PageMaps): { corners: Corners; isSure: boolean } 
 
   const rough = roughCorners(blob.cells);
   const fitted = mapCorners(fitToOutline(maps, rough), (corner) => nudgeCorner(maps, corner));
-  return { corners: isConvex(fitted) ? fitted : rough, isSure: blob.confidence >= PAGE.sure };
+  const isSound =
+    isConvex(fitted) && fitted.every((corner, at) => distance(corner, rough[at]) < MAX_MOVE);
+  return { corners: isSound ? fitted : rough, isSure: blob.confidence >= PAGE.sure };
 }
