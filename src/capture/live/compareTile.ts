@@ -20,6 +20,7 @@ export type Tile = number[];
 function measure(before: InkMap, after: InkMap, tile: Tile, shift: number) {
   let energy = 0;
   let agreement = 0;
+  // The hottest loop: an interpreter reads a local variable faster than a module's constant.
   for (let at = 0, end = tile.length, unknown = UNKNOWN; at < end; at++) {
     const cell = tile[at];
     const one = before[cell];

@@ -20,6 +20,7 @@ function position(share: number, length: number): number {
 
 /** Sums a square of three pixels a side. It begins within a pixel, so touches four rows: a to d. */
 function squareSum(columns: Uint8Array[], width: number, x: number, y: number): number {
+  // Array destructuring would start an iterator for every cell.
   const { 0: left, 1: second, 2: third, 3: right } = columns;
   const a = (y >> BITS) * width + (x >> BITS);
   const b = a + width;

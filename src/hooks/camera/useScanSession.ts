@@ -3,9 +3,9 @@ import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { createLiveScanner } from '@/capture/live/liveScanner';
+import { useDiscardDraft } from '@/components/review/useDiscardDraft';
 import type { Placement } from '@/model/draft';
 import { allowsBatch } from '@/rules/plans';
-import { countOf } from '@/rules/plural';
 
 import { goBack, openPaywall } from '../navigation';
 import { useApp } from '../useApp';
@@ -28,7 +28,8 @@ export function usePlacement(): Placement {
 export function useScanSession() {
   const { scanStore, services } = useApp();
   const { draft, pageLimit, ...scan } = useStore(scanStore);
-  const { confirm, notify } = useMessages();
+  const { notify } = useMessages();
+  const discardDraft = useDiscardDraft();
   const attempt = useAttempt();
   const navigation = useNavigation();
   const placement = usePlacement();
@@ -71,25 +72,11 @@ export function useScanSession() {
     notify('Page taken back.', { label: 'Undo', onPress: () => attempt(scan.undoRemove) });
   }
 
-  /** Resolves with whether there is no unsaved scan left. */
-  async function offerToDiscard(): Promise<boolean> {
-    const count = scanStore.getState().draft?.pages.length ?? 0;
-    if (count === 0) return true;
-    const isSure = await confirm({
-      title: 'Discard this scan?',
-      message: `${countOf(count, 'page')} will be deleted.`,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep',
-      destructive: true,
-    });
-    return isSure && attempt(scan.discard);
-  }
-
   async function close(): Promise<void> {
     if (hasLeft.current) return;
     const isOverReview = navigation.getState()?.routes.some(({ name }) => name === 'review');
     setIsPaused(true);
-    if (isOverReview || (await offerToDiscard())) leave(goBack);
+    if (isOverReview || (await discardDraft())) leave(goBack);
     else setIsPaused(false);
   }
 
