@@ -17,6 +17,15 @@ const STEPS: Record<PageProgress, { text: string; share: number }> = {
   failed: { text: 'Failed', share: 0 },
 };
 
+/** In a long scan the page being worked on is out of view, so this line must keep moving. */
+function summaryOf(pages: PageProgress[]): string {
+  const share = (wanted: PageProgress) =>
+    `${pages.filter((progress) => progress === wanted).length} of ${countOf(pages.length, 'page')}`;
+  return pages.includes('findingEdges')
+    ? `Edges found on ${share('waiting')}`
+    : `${share('ready')} ready`;
+}
+
 function PageRow({ number, progress }: { number: number; progress: PageProgress }) {
   const { text, share } = STEPS[progress];
   return (
@@ -38,7 +47,6 @@ function PageRow({ number, progress }: { number: number; progress: PageProgress 
 /** It shows nothing of the pages themselves, so it may stay up while their vault locks. */
 export function SaveProgress({ saving }: { saving: Saving }) {
   const pages = useSaveProgress(saving);
-  const readyCount = pages.filter((progress) => progress === 'ready').length;
   // The work pauses when the screen locks.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -47,7 +55,7 @@ export function SaveProgress({ saving }: { saving: Saving }) {
       <LargeHeader title="Saving" />
       <View style={styles.body}>
         <Text colour="secondary" inBar style={styles.summary}>
-          {readyCount} of {countOf(pages.length, 'page')} ready
+          {summaryOf(pages)}
         </Text>
         <FlashList
           data={pages}
