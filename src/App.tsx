@@ -7,7 +7,8 @@ import { useEffect, useState } from 'react';
 import { AppProviders } from '@/components/app/AppProviders';
 import { Failure } from '@/components/app/Failure';
 import type { Services } from '@/services/Services';
-import { openApp, type OpenApp } from '@/store/openApp';
+import type { OpenApp } from '@/store/openApp';
+import { openAppOnce } from '@/store/openAppOnce';
 import { FONT_FILES } from '@/theme';
 
 const routes = require.context('../app');
@@ -19,7 +20,7 @@ type Launch = { app: OpenApp } | { error: unknown };
 async function launchApp(services: Services): Promise<Launch> {
   try {
     await loadFonts({ ...FONT_FILES, ...Ionicons.font });
-    return { app: await openApp(services) };
+    return { app: await openAppOnce(services) };
   } catch (error) {
     return { error };
   }
