@@ -83,6 +83,17 @@ test('a PDF that is under way when auto-mask is switched on is never sent', asyn
   expect(app.services.sharing.sharePdf).not.toHaveBeenCalled();
 });
 
+test('a PDF that is under way when the user leaves the app is never sent', async () => {
+  const app = await openShare(['One', 'Two']);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
+  app.services.lifecycle.enter('background');
+  app.services.lifecycle.enter('active');
+  await screen.findByRole('button', { name: 'Share PDF' });
+
+  expect(app.services.sharing.sharePdf).not.toHaveBeenCalled();
+});
+
 test('if Pro lapses while auto-mask is on, Share opens the Paywall and sends nothing', async () => {
   const app = await openShare(['Passport X1234567'], IN_IDS);
   await screen.findByRole('switch', { name: 'Auto-mask', checked: true });

@@ -17,6 +17,13 @@ export function useExport({ documentIds, pageRange, smaller, masking }: ExportRe
   // A PDF under way is dropped if an option changes, the vault locks or the screen closes.
   useEffect(() => cancel, [pageRange, smaller, masking, concealed]);
 
+  // In the background iOS would draw its pages black, and no phone could show the share sheet.
+  useEffect(() => {
+    return services.lifecycle.onPhaseChange((phase) => {
+      if (phase === 'background') cancel();
+    });
+  }, [services]);
+
   async function exportTo(send: (uri: string) => Promise<void>): Promise<void> {
     if (running.current) return;
     running.current = new AbortController();
