@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { PRESET_VAULT_IDS } from '@/model/vault';
 
@@ -38,6 +39,28 @@ test('closing the editor with changes asks first', async () => {
   await tap('Keep editing');
 
   expect(await screen.findByDisplayValue('Home')).toBeOnTheScreen();
+});
+
+test('a question puts away the keyboard that would cover it', async () => {
+  await renderApp(await openTestApp(), '/vault/new');
+  await typeInto('Name', 'Home');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await tap('Close');
+  await findButton('Keep editing');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a screen reader is told of a question as it appears', async () => {
+  await renderApp(await openTestApp(), '/vault/new');
+  await typeInto('Name', 'Home');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await tap('Close');
+  await findButton('Keep editing');
+
+  expect(announce).toHaveBeenCalledWith('Discard your changes?');
 });
 
 test('a vault is locked as soon as its lock is saved', async () => {

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, space, useColours } from '@/theme';
 
@@ -7,6 +6,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './IconTile';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;
@@ -21,9 +21,7 @@ interface BannerProps {
 export function Banner({ icon, text, tone = 'primary', action, announced }: BannerProps) {
   const backgroundColor = useColours()[`${tone}Tint`];
 
-  useEffect(() => {
-    if (announced) AccessibilityInfo.announceForAccessibility(text);
-  }, [announced, text]);
+  useAnnouncement(announced ? text : null);
 
   return (
     <View style={[styles.banner, { backgroundColor }]}>

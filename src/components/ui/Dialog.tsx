@@ -17,7 +17,7 @@ interface DialogProps {
 export function Dialog({ title, onClose, children }: DialogProps) {
   const { card } = useColours();
   return (
-    <Overlay placement="center" onClose={onClose}>
+    <Overlay title={title} placement="center" onClose={onClose}>
       <View role="dialog" style={[styles.dialog, { backgroundColor: card }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -6,6 +6,7 @@ import { MAX_TEXT_SCALE, radius, space, TOUCH_TARGET, typography, useColours } f
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -20,6 +21,7 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
 export function Field({ label, hideLabel, icon, error, clearable, ...input }: FieldProps) {
   const colours = useColours();
   const borderColor = error ? colours.danger : colours.muted;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

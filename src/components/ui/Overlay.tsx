@@ -1,5 +1,5 @@
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +8,11 @@ import { space, useColours } from '@/theme';
 
 import { useIsConcealed } from './Concealable';
 import { SetLayerContext } from './OverlayHost';
+import { useAnnouncement } from './useAnnouncement';
 
 interface OverlayProps {
+  /** A screen reader says this as the overlay appears. */
+  title: string;
   placement: 'center' | 'flex-end';
   /** For Android's back button and VoiceOver's escape. */
   onClose(): void;
@@ -23,13 +26,17 @@ const FADE_IN = FadeIn.duration(150);
  * Shows its children over a scrim for as long as it is mounted. They are rendered by OverlayHost,
  * so they see the app's contexts but not their screen's, and a text field's state belongs in them.
  */
-export function Overlay({ placement, onClose, onTapOutside, children }: OverlayProps) {
+export function Overlay({ title, placement, onClose, onTapOutside, children }: OverlayProps) {
   const id = useId();
   const setLayer = use(SetLayerContext);
   const concealed = useIsConcealed();
   const { scrim } = useColours();
   const { top } = useSafeAreaInsets();
   useBackButton(onClose, !concealed);
+  useAnnouncement(concealed ? null : title);
+
+  // KeyboardAvoidingView overlooks a keyboard that was up before it, which would hide a sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   const content = (
     <Animated.View entering={FADE_IN} onAccessibilityEscape={onClose} style={styles.fill}>

@@ -21,7 +21,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
 
   return (
-    <Overlay placement="flex-end" onClose={onClose} onTapOutside={onClose}>
+    <Overlay title={title} placement="flex-end" onClose={onClose} onTapOutside={onClose}>
       <View role="dialog" style={[styles.sheet, { backgroundColor: colours.card }]}>
         <View style={[styles.handle, { backgroundColor: colours.divider }]} />
         <View style={styles.header}>

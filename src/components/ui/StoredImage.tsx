@@ -28,6 +28,8 @@ export function StoredImage({ path, style, ...image }: StoredImageProps) {
         <Image
           source={{ uri: files.uri(path) }}
           recyclingKey={path}
+          // Without this, a phone's screen reader passes over `alt`.
+          accessible={image.alt !== undefined}
           cachePolicy="memory"
           onError={() => setFailedPath(path)}
           style={StyleSheet.absoluteFill}
