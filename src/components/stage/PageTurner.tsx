@@ -33,6 +33,12 @@ export function PageTurner({ label, index, count, onTurn }: PageTurnerProps) {
 }
 
 const styles = StyleSheet.create({
-  turner: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: space.sm },
-  label: { flexGrow: 1, flexShrink: 1 },
+  turner: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  label: { flexShrink: 1 },
 });
