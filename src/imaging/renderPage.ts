@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { yieldToScreen } from '@/async/yieldToScreen';
 import { shrinkToFit } from '@/model/geometry';
 import type { PageRecipe } from '@/model/page';
 
@@ -27,7 +28,7 @@ export interface RenderedPage {
 /** The long side of an A4 sheet at 200 dots an inch. */
 const PAGE_LONG_SIDE = 2339;
 const THUMBNAIL_LONG_SIDE = 320;
-const JPEG_QUALITY = { page: 85, evenlyLit: 92, thumbnail: 80 };
+const JPEG_QUALITY = { page: 90, thumbnail: 80 };
 
 /** Makes the full-size page from the kept photo, yielding to the screen between steps. */
 export function renderPage(
@@ -42,16 +43,22 @@ export function renderPage(
     const even = own(edgeDetector.removeShadows(cropped));
     await yieldToScreen();
 
-    const evenlyLit = encodeJpeg(even.image, JPEG_QUALITY.evenlyLit);
+    const evenlyLit = encodeJpeg(even.image, JPEG_QUALITY.page);
     await yieldToScreen();
 
-    const finished = own(applyFilter(skia, even, recipe.filter));
-    const small = own(
-      resizeImage(skia, finished, shrinkToFit(sizeOf(finished), THUMBNAIL_LONG_SIDE)),
+    const finished = own(applyFilter(skia, even, recipe.filter, PAGE_LONG_SIDE));
+    const thumbnail = encodeJpeg(
+      own(shrink(skia, finished, THUMBNAIL_LONG_SIDE)),
+      JPEG_QUALITY.thumbnail,
     );
-    const image =
-      recipe.filter === 'bw' ? encodeOneBitPng(finished) : encodeJpeg(finished, JPEG_QUALITY.page);
-    return { image, evenlyLit, thumbnail: encodeJpeg(small, JPEG_QUALITY.thumbnail) };
+    await yieldToScreen();
+
+    const encode = {
+      original: () => evenlyLit,
+      enhanced: () => encodeJpeg(finished, JPEG_QUALITY.page),
+      bw: () => encodeOneBitPng(finished),
+    };
+    return { image: encode[recipe.filter](), evenlyLit, thumbnail };
   });
 }
 
@@ -63,8 +70,8 @@ export function renderPreview(
   longSide: number,
 ): SkImage {
   return disposing((own) => {
-    const cropped = own(cropPage(skia, photo, recipe, longSide));
-    return applyFilter(skia, own(edgeDetector.removeShadows(cropped)), recipe.filter);
+    const even = own(edgeDetector.removeShadows(own(cropPage(skia, photo, recipe, longSide))));
+    return shrink(skia, own(applyFilter(skia, even, recipe.filter, PAGE_LONG_SIDE)), longSide);
   });
 }
 
@@ -75,6 +82,6 @@ function cropPhoto(skia: SkiaApi, photoBytes: Uint8Array, recipe: PageRecipe): S
   );
 }
 
-function yieldToScreen(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+function shrink(skia: SkiaApi, image: SkImage, longSide: number): SkImage {
+  return resizeImage(skia, image, shrinkToFit(sizeOf(image), longSide));
 }

@@ -1,50 +1,66 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { shrinkToFit, type Size } from '@/model/geometry';
-
+import type { Colour } from '../colour';
 import { disposing } from '../disposing';
-import { imageFromRgba, readRgba, resizeImage, sizeOf } from '../images';
-import { runShader } from '../runShader';
+import { imageFromRgba, resizeImage, sizeOf } from '../images';
 import type { SkiaApi } from '../skia';
+import { estimateLight } from './estimateLight';
+import { findPaper } from './findPaper';
+import { measureTone } from './measureTone';
+import { looksLikeCard, truePaperColour, WHITE_PAPER } from './paperColour';
+import { relight } from './relight';
+import { shrinkPage } from './shrinkPage';
+import { surveyPage, type Survey } from './survey';
 
 /** A page as it would look under even light. The caller disposes of it. */
 export interface EvenPage {
   image: SkImage;
+  /** The colour of bare paper in that image. */
+  paperColour: Colour;
+  /** A small image that is opaque over paper and transparent over artwork. */
+  paperMask: SkImage;
   dispose(): void;
 }
 
-const ESTIMATE_LONG_SIDE = 256;
-const CLOSING_RADIUS = 3;
-
-const DIVIDE = `
-uniform shader page;
-uniform shader light;
-
-half4 main(float2 at) {
-  return half4(saturate(page.eval(at).rgb / max(light.eval(at).rgb, 0.02)), 1);
-}`;
-
 export function removeShadows(skia: SkiaApi, page: SkImage): EvenPage {
   return disposing((own) => {
-    const size = shrinkToFit(sizeOf(page), ESTIMATE_LONG_SIDE);
-    const small = readRgba(own(resizeImage(skia, page, size)));
-    const closed = spread(spread(small, size, Math.max), size, Math.min);
-    const light = own(imageFromRgba(skia, closed, size));
-    const image = runShader(skia, { sksl: DIVIDE, size: sizeOf(page), images: [page, light] });
-    return { image, dispose: () => image.dispose() };
+    const small = shrinkPage(skia, page, own);
+    const survey = surveyPage(skia, small);
+    const isPaper = findPaper(survey);
+    if (!isPaper) return asItIs(skia, page);
+
+    const paper = own(cutOutPaper(skia, survey, isPaper));
+    const light = own(estimateLight(skia, paper, small.detailed));
+    const tone = measureTone(skia, { darkest: small.darkest, light, paper });
+    const isCard = looksLikeCard(sizeOf(page), tone.artworkShare);
+    const paperColour = truePaperColour(tone.litPaper, isCard);
+    const image = relight(skia, page, { light, tone, paperColour, isCard });
+    return evenPage(image, paperColour, resizeImage(skia, paper, sizeOf(paper)));
   });
 }
 
-function spread(rgba: Uint8Array, { width, height }: Size, pick: typeof Math.max): Uint8Array {
-  const along = (values: Uint8Array, step: number, length: number) =>
-    values.map((value, index) => {
-      const position = Math.floor(index / step) % length;
-      const last = Math.min(CLOSING_RADIUS, length - 1 - position);
-      let picked = value;
-      for (let offset = -Math.min(CLOSING_RADIUS, position); offset <= last; offset++) {
-        picked = pick(picked, values[index + offset * step]);
-      }
-      return picked;
-    });
-  return along(along(rgba, 4, width), 4 * width, height);
+/** With no paper to judge the light by, any correction would bleach the artwork. */
+function asItIs(skia: SkiaApi, page: SkImage): EvenPage {
+  const image = resizeImage(skia, page, sizeOf(page));
+  return evenPage(
+    image,
+    WHITE_PAPER,
+    imageFromRgba(skia, new Uint8Array(4), { width: 1, height: 1 }),
+  );
+}
+
+function evenPage(image: SkImage, paperColour: Colour, paperMask: SkImage): EvenPage {
+  const dispose = () => {
+    image.dispose();
+    paperMask.dispose();
+  };
+  return { image, paperColour, paperMask, dispose };
+}
+
+function cutOutPaper(skia: SkiaApi, survey: Survey, isPaper: Uint8Array): SkImage {
+  const rgba = survey.ground.slice();
+  for (let cell = isPaper.indexOf(0); cell >= 0; cell = isPaper.indexOf(0, cell + 1)) {
+    rgba[4 * cell + 3] = 0;
+  }
+  return imageFromRgba(skia, rgba, survey);
 }

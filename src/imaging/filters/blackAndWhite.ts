@@ -1,0 +1,37 @@
+/** Every pixel black or white: text by a threshold that follows the ink, pictures as halftone dots. */
+export const BLACK_AND_WHITE = `
+uniform shader page;
+uniform shader blurred;
+uniform shader guide;
+uniform float3 paperColour;
+
+// A stroke ends where its depth falls to this share of the darkest ink nearby.
+const float STROKE_EDGE = 0.5;
+// Anything shallower is grain, noise or print from overleaf.
+const float FAINTEST_INK = 0.12;
+// Keeps hairlines whole and the gaps within letters open.
+const float SHARPENING = 1.2;
+
+// A picture is solid white and solid black beyond these depths, so print on a tint stays legible.
+const float PICTURE_WHITE = 0.18;
+const float PICTURE_BLACK = 0.85;
+const float DOT_PITCH = 6;
+
+// From 0 at the centre of each dot to 1 between dots. They lie on the slant, as in newsprint.
+float dotScreen(float2 at) {
+  // Off the pixel centres, the dots grow a pixel at a time, which gives more shades.
+  float2 wave = cos(radians(360) * fract((at + float2(0.1, 0.3)) / DOT_PITCH));
+  return 0.5 + (wave.x + wave.y) / 4;
+}
+
+half4 main(float2 at) {
+  float2 around = guide.eval(at).rg;
+  float depth = 1 - luma(page.eval(at).rgb) / luma(paperColour);
+  float blurredDepth = 1 - luma(blurred.eval(at).rgb) / luma(paperColour);
+  float sharp = depth + SHARPENING * (depth - blurredDepth);
+
+  bool isInk = min(depth, around.r) > FAINTEST_INK && sharp > STROKE_EDGE * around.r;
+  bool isDot = sharp > mix(PICTURE_WHITE, PICTURE_BLACK, dotScreen(at));
+  bool isBlack = around.g > 0.5 ? isDot : isInk;
+  return isBlack ? half4(0, 0, 0, 1) : half4(1);
+}`;

@@ -1,0 +1,42 @@
+import type { Size } from '@/model/geometry';
+
+import { colourFrom, type Colour } from '../colour';
+
+/** Just short of full white, so that the paper's grain is not clipped into flecks. */
+export const WHITE_PAPER: Colour = [0.985, 0.985, 0.985];
+
+/** How far lamps, the sky and a camera's white balance tint white paper, as shares of its brightness. */
+const CAST = { warm: 0.28, cool: 0.19, green: 0.08, pink: 0.08, violet: 0.12 };
+
+/** Coloured paper is brought to one brightness, so that a batch matches, but dark card stays dark. */
+const COLOURED_BRIGHTNESS = 0.94;
+const MAX_BRIGHTENING = 1.7;
+
+/** ID, bank and membership cards all measure 85.6 by 54 mm. */
+const CARD = { proportions: 85.6 / 54, tolerance: 0.035, leastArtwork: 0.08 };
+
+/** A card's pastel ground is no stronger than a lamp's cast, so its shape has to tell them apart. */
+export function looksLikeCard({ width, height }: Size, artworkShare: number): boolean {
+  const proportions = Math.max(width / height, height / width);
+  return (
+    Math.abs(proportions / CARD.proportions - 1) < CARD.tolerance &&
+    artworkShare > CARD.leastArtwork
+  );
+}
+
+/** The colour that paper is given, from how it looked where the light was best. */
+export function truePaperColour(litPaper: Colour, isCard: boolean): Colour {
+  if (!isCard && isNearWhite(litPaper)) return WHITE_PAPER;
+  const gain = Math.min(COLOURED_BRIGHTNESS / Math.max(...litPaper), MAX_BRIGHTENING);
+  return colourFrom((channel) => gain * litPaper[channel]);
+}
+
+function isNearWhite([red, green, blue]: Colour): boolean {
+  const brightness = Math.max(red, green, blue);
+  const warmth = (red - blue) / brightness;
+  const greenness = (green - (red + blue) / 2) / brightness;
+  if (greenness > CAST.green) return false;
+  return warmth > 0
+    ? warmth < CAST.warm && -greenness < CAST.pink
+    : -warmth < CAST.cool && -greenness < CAST.violet;
+}
