@@ -94,6 +94,14 @@ export async function listLibraryEntries(reader: Reader): Promise<LibraryEntry[]
   return rows.map(({ entry }) => JSON.parse(entry));
 }
 
+export async function getLibraryEntries(reader: Reader, ids: string[]): Promise<LibraryEntry[]> {
+  const rows = await reader.all<{ entry: string }>(
+    'SELECT entry FROM libraryEntries WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  return rows.map(({ entry }) => JSON.parse(entry));
+}
+
 export function putLibraryEntry(transaction: Transaction, entry: LibraryEntry): Promise<void> {
   return putRow(transaction, 'libraryEntries', { id: entry.id, entry: JSON.stringify(entry) });
 }

@@ -10,7 +10,7 @@ import type { ScanDocument } from '@/model/document';
 import type { Page } from '@/model/page';
 
 import { imageName, imagePath } from './imagePath';
-import { currentEntries, mergeIntoLibrary, reviveVault } from './libraryContent';
+import { entriesOfDocument, mergeIntoLibrary, reviveVault } from './libraryContent';
 
 async function toBundlePage(reader: Reader, page: Page): Promise<BundlePage> {
   const { documentId, originalImagePath, processedImagePath, thumbnailPath, ...fields } = page;
@@ -49,10 +49,7 @@ export async function readDocumentContent(
   if (!stored) return { kind: 'purged' };
 
   const { id, pageIds, pdfPath, syncState, ...document } = stored;
-  const ownIds = [document.vaultId, ...document.tagIds];
-  const entries = (await currentEntries(transaction, now)).filter((entry) =>
-    ownIds.includes(entry.id),
-  );
+  const entries = await entriesOfDocument(transaction, stored, now);
   return { kind: 'document', document, pages: await listBundlePages(transaction, id), entries };
 }
 

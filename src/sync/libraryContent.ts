@@ -1,25 +1,52 @@
 import type { Transaction } from '@/db/Database';
 import { deleteSignature, listSignatures, putSignature } from '@/db/signatures';
-import { listLibraryEntries, putLibraryEntry } from '@/db/syncRecords';
+import { getLibraryEntries, listLibraryEntries, putLibraryEntry } from '@/db/syncRecords';
 import { deleteTag, listTags, putTag } from '@/db/tags';
 import { deleteVault, listDocumentIdsInVault, listVaults, putVault } from '@/db/vaults';
 import type { LibraryEntry, LibraryItem } from '@/model/bundle';
+import type { ScanDocument } from '@/model/document';
 
 import { changedEntries, mergeEntries, withLocalEdits } from './libraryEntries';
+
+async function listVaultsAndTags(transaction: Transaction): Promise<LibraryItem[]> {
+  const items: LibraryItem[] = [];
+  for (const fields of await listVaults(transaction)) items.push({ kind: 'vault', fields });
+  for (const fields of await listTags(transaction)) items.push({ kind: 'tag', fields });
+  return items;
+}
+
+async function putEntries(transaction: Transaction, entries: LibraryEntry[]): Promise<void> {
+  for (const entry of entries) await putLibraryEntry(transaction, entry);
+}
 
 /** The vaults, tags and signatures as they are now, with the user's latest edits counted. */
 export async function currentEntries(
   transaction: Transaction,
   now: number,
 ): Promise<LibraryEntry[]> {
-  const items: LibraryItem[] = [];
-  for (const fields of await listVaults(transaction)) items.push({ kind: 'vault', fields });
-  for (const fields of await listTags(transaction)) items.push({ kind: 'tag', fields });
+  const items = await listVaultsAndTags(transaction);
   for (const fields of await listSignatures(transaction)) items.push({ kind: 'signature', fields });
 
   const stored = await listLibraryEntries(transaction);
   const entries = withLocalEdits(stored, items, now);
-  for (const entry of changedEntries(stored, entries)) await putLibraryEntry(transaction, entry);
+  await putEntries(transaction, changedEntries(stored, entries));
+  return entries;
+}
+
+/** The same for one document's vault and tags alone, since it is asked for every document. */
+export async function entriesOfDocument(
+  transaction: Transaction,
+  { vaultId, tagIds }: ScanDocument,
+  now: number,
+): Promise<LibraryEntry[]> {
+  const ids = [vaultId, ...tagIds];
+  const items = (await listVaultsAndTags(transaction)).filter(({ fields }) =>
+    ids.includes(fields.id),
+  );
+
+  const stored = await getLibraryEntries(transaction, ids);
+  const entries = withLocalEdits(stored, items, now).filter(({ id }) => ids.includes(id));
+  await putEntries(transaction, changedEntries(stored, entries));
   return entries;
 }
 
@@ -42,6 +69,10 @@ export async function mergeIntoLibrary(
   theirs: LibraryEntry[],
   now: number,
 ): Promise<void> {
+  // Most documents bring only entries that are known here already.
+  const ids = theirs.map(({ id }) => id);
+  if (changedEntries(await getLibraryEntries(transaction, ids), theirs).length === 0) return;
+
   const ours = await currentEntries(transaction, now);
   for (const entry of changedEntries(ours, mergeEntries(ours, theirs))) {
     await putLibraryEntry(transaction, entry);
