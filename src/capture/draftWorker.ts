@@ -1,5 +1,5 @@
 import { coalesce } from '@/async/coalesce';
-import { yieldToScreen } from '@/async/yieldToScreen';
+import { GpuLostError, onGpu } from '@/async/onGpu';
 import type { Draft, DraftPage } from '@/model/draft';
 import { isDiskFull } from '@/rules/errorMessage';
 import { onReturnToApp } from '@/services/Lifecycle';
@@ -44,9 +44,8 @@ export function startDraftWorker(
 
   function advance(draft: Draft, page: DraftPage): Promise<void> {
     return keeper.withNewFile(draft, async (path) => {
-      const changes = await takeNextStep(services, draft, page, path).catch(flagUnreadable);
-      // The system takes the GPU from an app in the background, so the result may be wrong.
-      if (isInBackground()) return;
+      const step = () => takeNextStep(services, draft, page, path).catch(flagUnreadable);
+      const changes = await onGpu(lifecycle, step).catch(leaveForReturn);
       // If the user has moved the corners meanwhile, the step is taken again.
       const unlessOutdated = (now: DraftPage) => (now.corners === page.corners ? changes : {});
       await keeper.change((latest) => changePages(latest, [page.id], unlessOutdated));
@@ -58,7 +57,6 @@ export function startDraftWorker(
       const [draft, page] = [keeper.current(), nextPage()];
       if (!draft || !page) return;
       await advance(draft, page);
-      await yieldToScreen();
     }
   });
 
@@ -105,6 +103,12 @@ export function startDraftWorker(
 function retryUnreadable(draft: Draft): Draft {
   const ids = draft.pages.filter((page) => page.fault === 'unreadable').map((page) => page.id);
   return changePages(draft, ids, () => ({ fault: null }));
+}
+
+/** A step that the background interrupted changes nothing, and so is taken again. */
+function leaveForReturn(error: unknown): Partial<DraftPage> {
+  if (error instanceof GpuLostError) return {};
+  throw error;
 }
 
 /** One bad photo must not hold up the others. A full disk is no fault of the photo's. */

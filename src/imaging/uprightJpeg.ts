@@ -1,14 +1,7 @@
 import { shrinkToFit } from '@/model/geometry';
 
 import { disposing } from './disposing';
-import {
-  decodeImage,
-  drawStretched,
-  encodeJpeg,
-  paintImage,
-  sizeOf,
-  type EncodedImage,
-} from './images';
+import { decodeImage, drawStretched, encodeJpeg, sizeOf, type EncodedImage } from './images';
 import type { SkiaApi } from './skia';
 
 /** From 0 to 100. High, since every filter starts again from the kept photo. */
@@ -19,10 +12,12 @@ export function makeUprightJpeg(skia: SkiaApi, file: Uint8Array, longSide: numbe
   return disposing((own) => {
     const photo = own(decodeImage(skia, file));
     const size = shrinkToFit(sizeOf(photo), longSide);
-    const opaque = paintImage(skia, size, (canvas) => {
-      canvas.clear(skia.Color('white'));
-      drawStretched(skia, canvas, photo, size);
-    });
-    return encodeJpeg(own(opaque), PHOTO_QUALITY);
+    // Not on the GPU, which would give a black photo if iOS sent the app to the background.
+    const surface = skia.Surface.Make(size.width, size.height);
+    if (!surface) throw new Error('There is no memory for another image.');
+    const canvas = own(surface).getCanvas();
+    canvas.clear(skia.Color('white'));
+    drawStretched(skia, canvas, photo, size);
+    return encodeJpeg(own(surface.makeImageSnapshot()), PHOTO_QUALITY);
   });
 }

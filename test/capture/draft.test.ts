@@ -13,6 +13,7 @@ import {
   scanOf,
   scansLeft,
 } from '../support/drafts';
+import { leaveAndReturn } from '../support/library';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
 
 let app: TestApp;
@@ -63,6 +64,18 @@ test('corners that the user sets during detection are not overwritten', async ()
   await review(app);
 
   expect(draftPages(app)[0].corners).toEqual(FULL_FRAME);
+});
+
+test('corners found while the app dipped into the background are found again', async () => {
+  await capture(app);
+  jest.spyOn(app.services.edgeDetector, 'findInPhoto').mockImplementationOnce(async () => {
+    leaveAndReturn(app);
+    return null;
+  });
+
+  await review(app);
+
+  expect(draftPages(app)[0].corners).toEqual(INSET_CORNERS);
 });
 
 test('a retake takes its page’s place, filter and rotation', async () => {
