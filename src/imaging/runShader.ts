@@ -27,7 +27,10 @@ float strongest(float3 colour) { return max(colour.r, max(colour.g, colour.b)); 
 float weakest(float3 colour) { return min(colour.r, min(colour.g, colour.b)); }
 `;
 
-/** Makes a new image, which the caller disposes of, by running a shader on each of its pixels. */
+/**
+ * Makes a new image, which the caller disposes of, by running a shader on each of its pixels.
+ * On the CPU, Skia skips the unused side of `?:` but not of `if`, so shortcuts are written that way.
+ */
 export function runShader(
   skia: SkiaApi,
   { sksl, size, images, uniforms = [], sampling = FilterMode.Linear }: ShaderRun,

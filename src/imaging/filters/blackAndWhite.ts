@@ -6,9 +6,11 @@ uniform shader guide;
 uniform float3 paperColour;
 
 // A stroke ends where its depth falls to this share of the darkest ink nearby.
-const float STROKE_EDGE = 0.5;
+const float STROKE_EDGE = 0.43;
 // Anything shallower is grain, noise or print from overleaf.
 const float FAINTEST_INK = 0.12;
+// Blurring leaves more than this of a stroke, but not of a speck.
+const float BLURRED_SPECK = 0.05;
 // Keeps hairlines whole and the gaps within letters open.
 const float SHARPENING = 1.2;
 
@@ -24,14 +26,19 @@ float dotScreen(float2 at) {
   return 0.5 + (wave.x + wave.y) / 4;
 }
 
-half4 main(float2 at) {
+half4 blackOrWhite(float2 at, float depth) {
   float2 around = guide.eval(at).rg;
-  float depth = 1 - luma(page.eval(at).rgb) / luma(paperColour);
   float blurredDepth = 1 - luma(blurred.eval(at).rgb) / luma(paperColour);
   float sharp = depth + SHARPENING * (depth - blurredDepth);
 
-  bool isInk = min(depth, around.r) > FAINTEST_INK && sharp > STROKE_EDGE * around.r;
-  bool isDot = sharp > mix(PICTURE_WHITE, PICTURE_BLACK, dotScreen(at));
-  bool isBlack = around.g > 0.5 ? isDot : isInk;
+  bool isMarked = around.r > FAINTEST_INK && blurredDepth > BLURRED_SPECK;
+  bool isInk = isMarked && sharp > STROKE_EDGE * around.r;
+  bool inPicture = around.g > 0.25;
+  bool isBlack = inPicture ? sharp > mix(PICTURE_WHITE, PICTURE_BLACK, dotScreen(at)) : isInk;
   return isBlack ? half4(0, 0, 0, 1) : half4(1);
+}
+
+half4 main(float2 at) {
+  float depth = 1 - luma(page.eval(at).rgb) / luma(paperColour);
+  return depth < FAINTEST_INK ? half4(1) : blackOrWhite(at, depth);
 }`;

@@ -26,9 +26,8 @@ float pictureTone(float depth) {
   return mix(clean, smoothstep(0, 1, clean), PICTURE_CONTRAST);
 }
 
-half4 main(float2 at) {
+half4 enhance(float2 at, float3 pixel) {
   float2 around = guide.eval(at).rg;
-  float3 pixel = page.eval(at).rgb;
   float depth = 1 - luma(pixel) / luma(paperColour);
   float3 tint = (pixel - (1 - depth) * paperColour) / luma(paperColour);
   float detail = luma(blurred.eval(at).rgb - pixel) / luma(paperColour);
@@ -42,4 +41,9 @@ half4 main(float2 at) {
 
   tint *= SATURATION * smoothstep(stray / 2, 1.5 * stray, colourfulness);
   return half4(saturate(1 - tone + tint), 1);
+}
+
+half4 main(float2 at) {
+  float3 pixel = page.eval(at).rgb;
+  return distance(pixel, paperColour) < GRAIN ? half4(1) : enhance(at, pixel);
 }`;

@@ -11,38 +11,31 @@ import type { SkiaApi } from '../skia';
 
 /** Small enough to average noise away, large enough to keep the strokes of small print. */
 const INK_LONG_SIDE = 1024;
-/** Artwork is a picture if it is wider than this many pairs of cells each way, about 9 mm on A4. */
-const PICTURE_RADIUS = 2;
 
 const COMBINE = `
 uniform shader darkest;
-uniform shader paperMask;
+uniform shader pictureMask;
 uniform float3 paperColour;
 
 half4 main(float2 at) {
   float inkDepth = 1 - luma(darkest.eval(at).rgb) / luma(paperColour);
-  return half4(saturate(inkDepth), 1 - paperMask.eval(at).a, 0, 1);
+  return half4(saturate(inkDepth), pictureMask.eval(at).r, 0, 1);
 }`;
 
 /**
  * What a filter needs to know of each pixel's surroundings, in one small image that the caller
  * disposes of. Red is the depth of the darkest ink nearby, and green is 1 inside a picture.
  */
-export function makeGuide(skia: SkiaApi, { image, paperMask, paperColour }: EvenPage): SkImage {
+export function makeGuide(skia: SkiaApi, { image, pictureMask, paperColour }: EvenPage): SkImage {
   return disposing((own) => {
     const page = own(resizeImage(skia, image, shrinkToFit(sizeOf(image), INK_LONG_SIDE)));
-    const eighth = own(
-      pool(skia, own(pool(skia, own(pool(skia, page, 'darkest')), 'darkest')), 'darkest'),
-    );
+    const quarter = own(pool(skia, own(pool(skia, page, 'darkest')), 'darkest'));
+    const eighth = own(pool(skia, quarter, 'darkest'));
     const darkest = own(spread(skia, eighth, 'darkest', 1));
-
-    const halfMask = own(pool(skia, paperMask, 'darkest'));
-    const withoutSmallArtwork = own(spread(skia, halfMask, 'brightest', PICTURE_RADIUS));
-    const mask = own(spread(skia, withoutSmallArtwork, 'darkest', PICTURE_RADIUS + 1));
     return runShader(skia, {
       sksl: COMBINE,
-      size: sizeOf(mask),
-      images: [darkest, mask],
+      size: sizeOf(quarter),
+      images: [darkest, pictureMask],
       uniforms: paperColour,
     });
   });

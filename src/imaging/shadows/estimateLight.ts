@@ -113,9 +113,24 @@ const CORRECT_MISS = `
 uniform shader light;
 uniform shader misses;
 
+// A distance in cells, then falls in the light over that distance, as shares of it.
+const float LEAN = 0.42;
+const float SOFT_EDGE = 0.01;
+const float HARD_EDGE = 0.08;
+
+float3 dimmerSide(float2 at, float2 way) {
+  return min(light.eval(at - way).rgb, light.eval(at + way).rgb);
+}
+
 half4 main(float2 at) {
+  // A hard edge is finer than a cell. Too much light there draws a dark line, whereas too little
+  // only whitens paper, so the estimate leans to the dim side.
+  float3 here = light.eval(at).rgb;
+  float3 dim = min(dimmerSide(at, float2(LEAN, 0)), dimmerSide(at, float2(0, LEAN)));
+  float hardness = smoothstep(SOFT_EDGE, HARD_EDGE, luma(here - dim) / max(luma(here), 0.01));
+
   float3 miss = (misses.eval(at).rgb - 0.5) / ${MAGNIFIED};
-  return half4(saturate(light.eval(at).rgb + miss), 1);
+  return half4(saturate(mix(here, dim, hardness) + miss), 1);
 }`;
 
 /** Wiping the text picked the brightest pixels, which noise and sharpening put above the paper. */

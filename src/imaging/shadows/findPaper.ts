@@ -1,3 +1,4 @@
+import type { Colour } from '../colour';
 import { climbFrom } from './climb';
 import { findCrossings } from './crossings';
 import { isAllArtwork } from './isAllArtwork';
@@ -5,11 +6,18 @@ import { findPaperRegions, mainRegion } from './paperRegions';
 import { findRegions } from './regions';
 import type { Survey } from './survey';
 
+export interface Paper {
+  /** 1 for each cell of paper and 0 for artwork. */
+  isPaper: Uint8Array;
+  /** How most of it looks in the photo. */
+  colour: Colour;
+}
+
 /**
- * Tells paper, lit or in shadow, from artwork. Returns 1 for each cell of paper, or null for a
- * page that is all artwork, such as a cover, a photo or a dark card.
+ * Tells paper, lit or in shadow, from artwork. Returns null for a page that is all artwork,
+ * such as a cover, a photo or a dark card.
  */
-export function findPaper(survey: Survey): Uint8Array | null {
+export function findPaper(survey: Survey): Paper | null {
   const regions = findRegions(survey);
   if (regions.list.length === 0) return null;
 
@@ -17,5 +25,6 @@ export function findPaper(survey: Survey): Uint8Array | null {
   const crossings = findCrossings(survey, regions);
   const paperRegions = findPaperRegions(main, crossings, regions.indexAt.length);
   const isPaper = climbFrom(paperRegions, survey, regions);
-  return isAllArtwork(survey, isPaper, main, crossings.get(main) ?? []) ? null : isPaper;
+  if (isAllArtwork(survey, isPaper, main, crossings.get(main) ?? [])) return null;
+  return { isPaper, colour: main.colour };
 }

@@ -6,7 +6,7 @@ import { colourFrom, type Colour } from '../colour';
 export const WHITE_PAPER: Colour = [0.985, 0.985, 0.985];
 
 /** How far lamps, the sky and a camera's white balance tint white paper, as shares of its brightness. */
-const CAST = { warm: 0.28, cool: 0.19, green: 0.08, pink: 0.08, violet: 0.12 };
+const CAST = { warm: 0.3, cool: 0.21, green: 0.13, pink: 0.09, violet: 0.15 };
 
 /** Coloured paper is brought to one brightness, so that a batch matches, but dark card stays dark. */
 const COLOURED_BRIGHTNESS = 0.94;
@@ -35,8 +35,8 @@ function isNearWhite([red, green, blue]: Colour): boolean {
   const brightness = Math.max(red, green, blue);
   const warmth = (red - blue) / brightness;
   const greenness = (green - (red + blue) / 2) / brightness;
-  if (greenness > CAST.green) return false;
-  return warmth > 0
-    ? warmth < CAST.warm && -greenness < CAST.pink
-    : -warmth < CAST.cool && -greenness < CAST.violet;
+  const warmthLimit = warmth > 0 ? CAST.warm : CAST.cool;
+  const magentaLimit = warmth > 0 ? CAST.pink : CAST.violet;
+  const greennessLimit = greenness > 0 ? CAST.green : magentaLimit;
+  return Math.hypot(warmth / warmthLimit, greenness / greennessLimit) < 1;
 }

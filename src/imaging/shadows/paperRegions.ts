@@ -1,15 +1,15 @@
-import { colourFrom, luma } from '../colour';
+import { colourFrom, luma, type Colour } from '../colour';
 import type { Crossing } from './crossings';
 import type { Region } from './regions';
 
-/** How far a region's channels may differ, as shares of the main paper's. */
-const TINT = { ofShadow: 0.25, ofSameLight: 0.12 };
+/** How far a region's hue may be from the main paper's, as a share of that paper's brightness. */
+const TINT = { ofShadow: 0.28, ofSameLight: 0.12 };
 /** Shares of the page. */
-const AREA = { ofBarePaper: 0.01, ofText: 0.01, ofMuchText: 0.08 };
+const AREA = { sizeable: 0.01, large: 0.08 };
 const INKED_BY_TEXT = 0.05;
 /** A region lies beside paper if this share of the ways out of it lead to paper. */
-const BESIDE_PAPER = 0.25;
-const AS_BRIGHT = 0.9;
+const BESIDE_PAPER = 0.2;
+const SAME_BRIGHTNESS = 0.1;
 
 /** The largest and brightest region is taken for paper, and all others are judged against it. */
 export function mainRegion(regions: Region[]): Region {
@@ -27,11 +27,10 @@ export function findPaperRegions(
 
   function isPaper(region: Region, waysOut: Crossing[]): boolean {
     const area = region.cells.length / pageCells;
-    const holdsText = region.inked > INKED_BY_TEXT && area > AREA.ofText;
+    const holdsText = region.inked > INKED_BY_TEXT && area > AREA.sizeable;
     if (!region.reachesBorder && !holdsText) return false;
 
-    const relative = colourFrom((channel) => region.colour[channel] / main.colour[channel]);
-    const tint = Math.max(...relative) - Math.min(...relative);
+    const { brightness, tint } = compare(region.colour, main.colour);
     const toPaper = waysOut.filter(({ to }) => paper.has(to));
     const isBesidePaper =
       toPaper.length > BESIDE_PAPER * waysOut.filter(({ to }) => to !== region).length;
@@ -40,9 +39,8 @@ export function findPaperRegions(
 
     // Behind a crisp edge lies artwork, unless a fold, a printed band or a very hard shadow made it.
     if (!region.reachesBorder || tint > TINT.ofSameLight) return false;
-    if (luma(relative) > AS_BRIGHT)
-      return area > AREA.ofBarePaper && (holdsText || luma(relative) < 1 / AS_BRIGHT);
-    return holdsText && (isBesidePaper || area > AREA.ofMuchText);
+    if (Math.abs(brightness - 1) < SAME_BRIGHTNESS) return area > AREA.sizeable;
+    return holdsText && (brightness > 1 || isBesidePaper || fadesIntoPaper || area > AREA.large);
   }
 
   // A shadow may lie within another, so each find can lead to more.
@@ -54,4 +52,13 @@ export function findPaperRegions(
     }
   }
   return paper;
+}
+
+function compare(colour: Colour, paper: Colour): { brightness: number; tint: number } {
+  const brightness = luma(colour) / luma(paper);
+  const unexplained = colourFrom((channel) => colour[channel] - brightness * paper[channel]);
+  return {
+    brightness,
+    tint: (Math.max(...unexplained) - Math.min(...unexplained)) / Math.max(...paper),
+  };
 }

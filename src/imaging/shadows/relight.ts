@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { Colour } from '../colour';
+import { luma, type Colour } from '../colour';
 import { sizeOf } from '../images';
 import { runShader } from '../runShader';
 import type { SkiaApi } from '../skia';
@@ -16,6 +16,7 @@ const RELIGHT = `
 uniform shader page;
 uniform shader light;
 uniform float3 litPaper;
+uniform float litLuma;
 uniform float3 deepening;
 uniform float thinning;
 uniform float3 paperColour;
@@ -24,6 +25,8 @@ uniform float contrast;
 uniform float keepsHues;
 
 const float DIMMEST = 0.01;
+// Bare paper varies by this much, over its three channels together.
+const float GRAIN = 0.05;
 // The depth of noise in the deepest shade, where brightening magnifies it most.
 const float GREY_NOISE = 0.08;
 const float COLOUR_NOISE = 0.12;
@@ -36,12 +39,10 @@ float aboveNoise(float power, float noise) {
   return power / (power + noise * noise + 0.000001);
 }
 
-half4 main(float2 at) {
-  float3 ground = light.eval(at).rgb;
-  float brightness = luma(ground) / max(luma(litPaper), DIMMEST);
+float3 markDepth(float3 pixel, float3 ground, float brightness) {
   float3 bare = max(mix(ground, brightness * litPaper, keepsHues), DIMMEST);
   float shade = saturate(1 - brightness);
-  float3 depth = 1 - page.eval(at).rgb / bare;
+  float3 depth = 1 - pixel / bare;
   depth *= contrast / clamp(1 + shade * deepening, 0.5, 1.8);
 
   float grey = luma(depth);
@@ -51,7 +52,17 @@ half4 main(float2 at) {
   grey += thinning * smoothstep(HIGHLIGHTS, 1, luma(bare)) * max(grey * (1 - grey), 0);
   grey *= aboveNoise(grey * grey, shade * GREY_NOISE);
   tint *= aboveNoise(dot(tint, tint), mix(LIT_COLOUR_NOISE, COLOUR_NOISE, shade));
-  return half4(saturate((1 - grey - tint) * paperColour), 1);
+  return grey + tint;
+}
+
+half4 main(float2 at) {
+  float3 pixel = page.eval(at).rgb;
+  float3 ground = max(light.eval(at).rgb, DIMMEST);
+  float brightness = luma(ground) / litLuma;
+  float3 depth = 1 - pixel / ground;
+  bool isBare = dot(depth, depth) < GRAIN * GRAIN && keepsHues == 0;
+  depth = isBare ? depth * brightness : markDepth(pixel, ground, brightness);
+  return half4(saturate((1 - depth) * paperColour), 1);
 }`;
 
 interface Lighting {
@@ -72,6 +83,7 @@ export function relight(
   const contrast = clamp(blackDepth / tone.inkDepth, 1, MAX_CONTRAST);
   const uniforms = [
     ...tone.litPaper,
+    Math.max(luma(tone.litPaper), 1 / 255),
     ...tone.deepening,
     tone.thinning,
     ...paperColour,

@@ -29,8 +29,8 @@ uniform shader darkest;
 
 const float NOISE = 3.0 / 255;
 // Changes over two cells, as shares of the brightness there.
-const float STEEP = 0.06;
-const float FAINTEST_STEP = 0.03;
+const float STEEP = 0.055;
+const float FAINTEST_STEP = 0.025;
 // A step is crisp if two cells hold this share of the change over six.
 const float CRISP = 0.6;
 const float PALEST_INK = 0.8;
@@ -39,13 +39,18 @@ float whiteness(float3 colour) {
   return (3 * luma(colour) + weakest(colour)) / 4;
 }
 
+// A change of hue alone counts for less, because JPEG smears the hue of ink over the paper.
+float contrast(float3 one, float3 other) {
+  return (2 * luma(abs(one - other)) + strongest(abs(one - other))) / 3;
+}
+
 // Whether the ground is steep this way, then the flag for a fall, for a rise or 0.
 float2 slope(float2 at, float2 way, float fall, float rise) {
   float3 before = ground.eval(at - way).rgb;
   float3 after = ground.eval(at + way).rgb;
   float brightness = strongest(max(before, after));
-  float change = strongest(abs(after - before));
-  float wideChange = strongest(abs(ground.eval(at + 3 * way).rgb - ground.eval(at - 3 * way).rgb));
+  float change = contrast(before, after);
+  float wideChange = contrast(ground.eval(at - 3 * way).rgb, ground.eval(at + 3 * way).rgb);
 
   bool isStep = change > FAINTEST_STEP * brightness + NOISE && change > CRISP * wideChange;
   float flag = whiteness(after) < whiteness(before) ? fall : rise;
