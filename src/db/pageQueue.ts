@@ -45,6 +45,10 @@ export async function beginStep(transaction: Transaction, step: Step): Promise<n
   return row?.attempts ?? 1;
 }
 
+export function endStep(transaction: Transaction, pageId: string): Promise<void> {
+  return transaction.run('DELETE FROM unfinishedSteps WHERE pageId = ?', [pageId]);
+}
+
 /** A document's state follows from the stages of its pages. */
 export async function ocrStateOf(
   reader: Reader,
@@ -73,7 +77,7 @@ export async function advancePage(
   changes: Partial<Page>,
   now: number,
 ): Promise<boolean> {
-  await transaction.run('DELETE FROM unfinishedSteps WHERE pageId = ?', [page.id]);
+  await endStep(transaction, page.id);
   const stored = await getPage(transaction, page.id);
   if (JSON.stringify(stored) !== JSON.stringify(page)) return false;
   await updatePage(transaction, { ...page, ...changes });

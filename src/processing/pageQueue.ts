@@ -1,7 +1,8 @@
 import { coalesce } from '@/async/coalesce';
+import { GpuLostError } from '@/async/onGpu';
 import { yieldToScreen } from '@/async/yieldToScreen';
 import { getDocument } from '@/db/documents';
-import { advancePage, beginStep, listSteps, type Step } from '@/db/pageQueue';
+import { advancePage, beginStep, endStep, listSteps, type Step } from '@/db/pageQueue';
 import { getPage } from '@/db/pages';
 import { onReturnToApp } from '@/services/Lifecycle';
 
@@ -66,7 +67,9 @@ export function startPageQueue(context: QueueContext, events: QueueEvents): Page
       await run(context, page);
     } catch (error) {
       // The system takes the GPU from an app in the background, which is not the page's fault.
-      if (isInBackground()) return;
+      if (error instanceof GpuLostError || isInBackground()) {
+        return db.writeQuietly((transaction) => endStep(transaction, page.id));
+      }
       await db.write((transaction) => advancePage(transaction, page, { stage }, clock.now()));
       events.onPageFailed(error);
     }
@@ -90,7 +93,7 @@ export function startPageQueue(context: QueueContext, events: QueueEvents): Page
       try {
         await runStep(step);
       } catch (error) {
-        await setAside(step, error);
+        if (!(error instanceof GpuLostError)) await setAside(step, error);
       } finally {
         events.onStepEnded();
       }

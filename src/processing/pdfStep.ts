@@ -1,3 +1,4 @@
+import { onGpu } from '@/async/onGpu';
 import { yieldToScreen } from '@/async/yieldToScreen';
 import { listAnnotations } from '@/db/annotations';
 import { getDocument, updateDocument } from '@/db/documents';
@@ -36,7 +37,7 @@ async function flattenPages({ db, services }: QueueContext, pages: Page[]): Prom
 /** Writes the document's own PDF: every page with its annotations, and no watermark. */
 export async function pdfStep(context: QueueContext, { documentId }: Step): Promise<void> {
   const { db } = context;
-  const { files, clock, newId } = context.services;
+  const { files, clock, lifecycle, newId } = context.services;
   const document = await getDocument(db, documentId);
   if (!document) return;
   const pages = await listPages(db, documentId);
@@ -49,7 +50,8 @@ export async function pdfStep(context: QueueContext, { documentId }: Step): Prom
   }
 
   const options = { title: document.title, watermark: false };
-  const bytes = await writePdf(await flattenPages(context, pages), options);
+  const flattened = await onGpu(lifecycle, () => flattenPages(context, pages));
+  const bytes = await writePdf(flattened, options);
   const pdfPath = documentFilePath(documentId, newId(), 'pdf');
   const stored = await files.list(documentFolder(documentId));
   const replaced = stored.filter((path) => path.endsWith('.pdf'));

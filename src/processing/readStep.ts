@@ -1,3 +1,4 @@
+import { onGpu } from '@/async/onGpu';
 import { listAnnotations } from '@/db/annotations';
 import type { Reader } from '@/db/Database';
 import { getDocument } from '@/db/documents';
@@ -64,7 +65,9 @@ export async function readStep(context: QueueContext, page: Page): Promise<void>
       ? await services.cache.read(path)
       : (await renderFromOriginal(context, page)).evenlyLit.bytes;
 
-    const text = await readText(services, image, context.languages());
+    const text = await onGpu(services.lifecycle, () =>
+      readText(services, image, context.languages()),
+    );
     if (text.turn !== 0 && (await mayTurn(db, page))) await storeUpright(context, page, text);
     else await storeWords(context, page, wordsAsThePageLies(text));
   } finally {

@@ -1,3 +1,4 @@
+import { onGpu } from '@/async/onGpu';
 import { advancePage } from '@/db/pageQueue';
 import { renderPage } from '@/imaging/renderPage';
 import type { Page } from '@/model/page';
@@ -10,7 +11,9 @@ import { storeFiles } from './storeFiles';
 /** Renders a page from its kept photo, and lists the files and changes that would store it. */
 export async function renderFromOriginal({ services }: QueueContext, page: Page) {
   const photo = await services.files.read(page.originalImagePath);
-  const { image, thumbnail, evenlyLit } = await renderPage(services, photo, page);
+  const { image, thumbnail, evenlyLit } = await onGpu(services.lifecycle, () =>
+    renderPage(services, photo, page),
+  );
   const processedImagePath = documentFilePath(page.documentId, services.newId(), image.format);
   const thumbnailPath = documentFilePath(page.documentId, services.newId(), thumbnail.format);
 

@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { LANGUAGES } from '@/model/language';
 import type { OcrEngine, RecognisedWord } from '@/services/OcrEngine';
 

@@ -85,6 +85,23 @@ test('a step that breaks as the app goes to the background is done again on retu
   expect(await stagesOf(app, scan.id)).toEqual(['done']);
 });
 
+test('a page is drawn again for as long as the app keeps leaving during it', async () => {
+  const { edgeDetector, lifecycle } = app.services;
+  const { removeShadows } = edgeDetector;
+  const scan = await saveScan(app);
+  const drawing = jest.spyOn(edgeDetector, 'removeShadows').mockImplementation((page) => {
+    if (drawing.mock.calls.length <= 4) lifecycle.enter('background');
+    lifecycle.enter('active');
+    return removeShadows(page);
+  });
+
+  await scan.process();
+  await settle(app);
+
+  expect(drawing).toHaveBeenCalledTimes(5);
+  expect(await stagesOf(app, scan.id)).toEqual(['done']);
+});
+
 describe('on a full disk', () => {
   const NO_SPACE = new Error('ENOSPC: no space left on device');
   const notice = () => app.messageStore.getState().notice;
