@@ -59,7 +59,7 @@ export function createAutoCapture() {
     const isSteady = isWithinSway(before, now);
     if (!settled || !isSteady || compareViews(settled, now) === 'different') settled = now;
 
-    const identity = shot?.page.recognise(now.ink);
+    const identity = shot?.page.recognise(now.ink, settled.time);
     if (shot && identity === 'same') {
       // Print that changes under a steady camera is no drift, but the next page being uncovered.
       if (likeness === 'same' || !isSteady) shot.page.follow(now.ink);

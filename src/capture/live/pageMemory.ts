@@ -3,30 +3,33 @@ import { upsideDown, type InkMap } from './inkMap';
 
 /** Knows a photographed page when it sees it again. */
 export interface PageMemory {
-  /** After "unsure", the next frame gets a definite answer. */
-  recognise(ink: InkMap): 'same' | 'unsure' | 'other';
+  /**
+   * A frame has time for one comparison, so the ways the page may look are tried in turn. The
+   * answer is "unsure" until all of them have failed since the page in view came to rest.
+   */
+  recognise(ink: InkMap, stillSince: number): 'same' | 'unsure' | 'other';
   /** Takes this as how the page looks by now, so that a drifting view never adds up to a new page. */
   follow(ink: InkMap): void;
 }
 
-function isSamePage(one: InkMap, other: InkMap): boolean {
-  return (
-    compareInk(one, other) !== 'different' || compareInk(upsideDown(one), other) !== 'different'
-  );
-}
-
 export function rememberPage(photographed: InkMap): PageMemory {
-  let remembered = photographed;
+  // These are always kept, because following can go astray with a bad outline.
+  const originals = [photographed, upsideDown(photographed)];
+  let looks = originals;
+  let search = { stillSince: 0, misses: 0 };
 
   return {
-    follow: (ink) => void (remembered = ink),
+    follow: (ink) => void (looks = [ink, ...originals]),
 
-    recognise(ink) {
-      if (isSamePage(remembered, ink)) return 'same';
-      if (remembered === photographed) return 'other';
-      // Following may have gone astray with a bad outline, so the photographed page has the last word.
-      remembered = photographed;
-      return 'unsure';
+    recognise(ink, stillSince) {
+      const [look, ...others] = looks;
+      const isMatch = compareInk(look, ink) !== 'different';
+      if (isMatch || stillSince !== search.stillSince) search = { stillSince, misses: 0 };
+      if (isMatch) return 'same';
+
+      looks = [...others, look];
+      search.misses++;
+      return search.misses < looks.length ? 'unsure' : 'other';
     },
   };
 }

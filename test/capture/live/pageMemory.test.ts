@@ -11,5 +11,5 @@ test('a page is still recognised after the memory has followed a wrong outline',
 
   memory.follow(mapInk(grey, lyingOn({ x: 0.13, y: 0.1, w: 0.5, h: 0.6 })));
 
-  expect([memory.recognise(page), memory.recognise(page)]).toEqual(['unsure', 'same']);
+  expect([memory.recognise(page, 0), memory.recognise(page, 0)]).toEqual(['unsure', 'same']);
 });
