@@ -1,6 +1,5 @@
 import type { ScanDocument } from '@/model/document';
-import { foldText } from '@/rules/foldText';
-
+import { foldText } from '@/rules/text/foldText';
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
 

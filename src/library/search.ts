@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/Database';
 import { findMatches, type MatchRow } from '@/db/search';
-import { foldQuery } from '@/rules/foldText';
-import { snippetOf, type Snippet } from '@/rules/snippet';
+import { foldQuery } from '@/rules/text/foldText';
+import { snippetOf, type Snippet } from '@/rules/text/snippet';
 import type { Visibility } from '@/rules/visibility';
 
 /** At least one of its three snippets is there. */

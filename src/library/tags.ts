@@ -2,10 +2,8 @@ import { editDocument, getDocument } from '@/db/documents';
 import { deleteTag, listDocumentIdsWithTag, listTags, putTag } from '@/db/tags';
 import type { Tag } from '@/model/tag';
 import { UserError } from '@/model/UserError';
-import { allowsAnotherTag } from '@/rules/libraryLimits';
 import { checkedUniqueName } from '@/rules/names';
-import { ProRequiredError } from '@/rules/plans';
-
+import { allowsAnotherTag, ProRequiredError } from '@/rules/plans';
 import type { Library } from './Library';
 
 function nextColour(palette: string[], tags: Tag[]): string {

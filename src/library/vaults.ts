@@ -2,11 +2,9 @@ import { editDocument } from '@/db/documents';
 import { deleteVault, listDocumentIdsInVault, listVaults, putVault } from '@/db/vaults';
 import { UserError } from '@/model/UserError';
 import type { Vault } from '@/model/vault';
-import { allowsAnotherVault } from '@/rules/libraryLimits';
 import { checkedUniqueName } from '@/rules/names';
-import { ProRequiredError } from '@/rules/plans';
+import { allowsAnotherVault, ProRequiredError } from '@/rules/plans';
 import type { Biometrics } from '@/services/Biometrics';
-
 import type { Library } from './Library';
 
 /** What the user chooses about a vault. */

@@ -41,3 +41,9 @@ export function shrinkToFit(size: Size, longSide: number): Size {
     height: Math.max(1, Math.round(size.height * scale)),
   };
 }
+
+/** The largest size in the same proportions that fits within `bounds`. */
+export function fitWithin(size: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
+}

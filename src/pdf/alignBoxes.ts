@@ -1,20 +1,18 @@
 import type { Box } from '@/model/geometry';
+import { centreOf } from '@/rules/geometry/boxes';
+import { clamp, median } from '@/rules/numbers';
 
 /** Most words lack either tall letters or tails, so a line is taller than its usual word. */
 const LINE_TO_WORD_HEIGHT = 1.2;
 /** How far, in line heights, a word may be moved to bring it level with the rest of its line. */
 const LARGEST_SHIFT = 0.4;
 
-const middleOf = (box: Box) => box.y + box.h / 2;
-
-function median(values: number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
-}
+const middleOf = (box: Box) => centreOf(box).y;
 
 /** False for a single word, and for a line that runs up or down the page. */
 function runsAcross(boxes: Box[]): boolean {
   const lastStart = Math.max(...boxes.map((box) => box.x));
-  return boxes.some((box) => box.x + box.w / 2 < lastStart);
+  return boxes.some((box) => centreOf(box).x < lastStart);
 }
 
 /**
@@ -28,7 +26,7 @@ export function alignBoxes(boxes: Box[]): Box[] {
   const limit = LARGEST_SHIFT * height;
 
   return boxes.map((box) => {
-    const shift = Math.min(limit, Math.max(-limit, lineMiddle - middleOf(box)));
+    const shift = clamp(lineMiddle - middleOf(box), -limit, limit);
     return { x: box.x, y: middleOf(box) + shift - height / 2, w: box.w, h: height };
   });
 }

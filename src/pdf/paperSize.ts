@@ -1,4 +1,4 @@
-import type { Size } from '@/model/geometry';
+import { fitWithin, type Size } from '@/model/geometry';
 
 // All sizes are in points, 72 to the inch.
 const A4 = { width: 595.28, height: 841.89 };
@@ -14,12 +14,6 @@ const SHAPE_TOLERANCE = 0.035;
 
 const tallness = ({ width, height }: Size) => height / width;
 const onItsSide = ({ width, height }: Size) => ({ width: height, height: width });
-
-/** The largest size in the same proportions that fits within `bounds`. */
-export function fitWithin(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return { width: size.width * scale, height: size.height * scale };
-}
 
 /** The PDF page for an image: standard paper if it has that shape, and otherwise its own shape. */
 export function paperSizeFor(image: Size): Size {

@@ -1,13 +1,12 @@
 import { strToU8 } from 'fflate';
 import { PDFDocument, PDFName, StandardFonts, type PDFPage } from 'pdf-lib/cjs';
-
 import { yieldToScreen } from '@/async/yieldToScreen';
 import type { EncodedImage } from '@/imaging/images';
+import { fitWithin } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
-
 import { addStream } from './addStream';
 import { embedImage } from './embedImage';
-import { fitWithin, paperSizeFor } from './paperSize';
+import { paperSizeFor } from './paperSize';
 import { createTextFont, type TextFont } from './textFont';
 import { TEXT_FONT_KEY, textLayer } from './textLayer';
 import { drawWatermark, FOOTER_HEIGHT } from './watermark';

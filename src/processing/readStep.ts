@@ -6,8 +6,7 @@ import { advancePage } from '@/db/pageQueue';
 import { noteTurned, wasTurned } from '@/db/turnedPhotos';
 import { fileByWords } from '@/library/fileByWords';
 import type { OcrBlock, Page } from '@/model/page';
-import { joinWords } from '@/rules/textLines';
-
+import { joinWords } from '@/rules/text/textLines';
 import type { QueueContext } from './QueueContext';
 import { readText, wordsAsThePageLies, type PageText } from './reading/readText';
 import { renderFromOriginal } from './renderStep';

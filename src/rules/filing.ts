@@ -1,5 +1,5 @@
 import { FILING_KEYWORDS } from './filingKeywords';
-import { foldText } from './foldText';
+import { foldText } from './text/foldText';
 
 const BETWEEN_WORDS = /[^\p{L}\p{M}]+/gu;
 

@@ -1,5 +1,5 @@
-import { plainText } from './masks/plainText';
 import { countOf } from './plural';
+import { plainText } from './text/plainText';
 
 /** Pages count from 1. With a problem there are none. */
 export interface PageRange {

@@ -1,5 +1,7 @@
 import type { Filter } from '@/model/page';
+import type { Tag } from '@/model/tag';
 import { UserError } from '@/model/UserError';
+import type { Vault } from '@/model/vault';
 
 export interface Plan {
   scansPerDay: number;
@@ -55,6 +57,15 @@ export function allowsFilter(plan: Plan, filter: Filter): boolean {
 /** The chosen default is kept through a lapse, and applies again with Pro. */
 export function usableFilter(plan: Plan, chosen: Filter): Filter {
   return allowsFilter(plan, chosen) ? chosen : 'original';
+}
+
+/** Vaults and tags from before a lapse stay. Only new ones are refused. */
+export function allowsAnotherVault(plan: Plan, vaults: Vault[]): boolean {
+  return vaults.filter((vault) => !vault.preset).length < plan.ownVaults;
+}
+
+export function allowsAnotherTag(plan: Plan, tags: Tag[]): boolean {
+  return tags.length < plan.tags;
 }
 
 /** Thrown beneath the screens, so no link gets round a limit. Screens answer it with the Paywall. */

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { clamp } from './numbers';
 
 export const TRASH_DAYS = 30;
 
@@ -41,5 +42,5 @@ export function isOverdue({ deletedAt }: TrashEntry, now: number): boolean {
 
 export function daysLeftInTrash(entry: TrashEntry, now: number): number {
   const days = Math.ceil((purgeTime(entry, now) - now) / millisecondsInDay);
-  return Math.min(Math.max(days, 1), TRASH_DAYS);
+  return clamp(days, 1, TRASH_DAYS);
 }

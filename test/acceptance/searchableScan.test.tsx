@@ -1,15 +1,12 @@
 import { join } from 'node:path';
-
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
-
 import { loadEdgeModel } from '../../dev/node/edgeModel';
 import { readUri } from '../../dev/node/files';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { loadSkia } from '../../dev/node/skia';
 import { afterThisTest } from '../support/cleanUp';
-import { readPdf } from '../support/readPdf';
+import { readPdf } from '../support/pdf/readPdf';
 import { renderApp, tap, typeInto } from '../support/renderApp';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { listAnnotations } from '@/db/annotations';
 import { listPages, updatePage } from '@/db/pages';
 import { putSignature } from '@/db/signatures';
@@ -7,14 +6,13 @@ import { disposing } from '@/imaging/disposing';
 import { encodeJpeg } from '@/imaging/images';
 import type { Page, PageRecipe } from '@/model/page';
 import { WATERMARK_TEXT } from '@/pdf/watermark';
-import { unionOf } from '@/rules/boxes';
-
+import { unionOf } from '@/rules/geometry/boxes';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';
-import { blackShare } from '../support/exportedPdf';
 import { printSheet, zigzagSignature } from '../support/marks';
 import { layOutStage, shareAndRead, STAGE, touch } from '../support/markScreens';
+import { blackShare } from '../support/pdf/exportedPdf';
 import { renderApp, tap } from '../support/renderApp';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
 

@@ -1,10 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { parseScanOptions } from '../../dev/commands/scanOptions';
 import { makeTemporaryFolder } from '../support/cleanUp';
-import { readPdf } from '../support/readPdf';
+import { readPdf } from '../support/pdf/readPdf';
 
 const ROOT = join(__dirname, '../..');
 const INVOICE = join(ROOT, 'dev/samples/invoice.jpg');

@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-
 import { listPages, updatePage } from '@/db/pages';
 import { sweepOldExports } from '@/export/exportFiles';
 import { exportPdf, type ExportRequest, type ExportWatcher } from '@/export/exportPdf';
@@ -7,11 +6,10 @@ import type { ScanDocument } from '@/model/document';
 import type { PageStage } from '@/model/page';
 import { UNCHANGED_MASKING, withRegionDrawn } from '@/rules/masks/masking';
 import { ProRequiredError } from '@/rules/plans';
-
 import { DAY, HOUR } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
-import { blackShare, readExport } from '../support/exportedPdf';
 import { annotate, penStroke, textBox } from '../support/marks';
+import { blackShare, readExport } from '../support/pdf/exportedPdf';
 import { openTestApp, type TestApp } from '../support/testApp';
 
 const CARD_PAGE = 'Card 4111 1111 1111 1111 accepted';

@@ -1,15 +1,12 @@
-import type { Box } from '@/model/geometry';
 import { alignBoxes } from '@/pdf/alignBoxes';
-import { contains } from '@/rules/boxes';
-
-const middleOf = ({ x, y, w, h }: Box) => ({ x: x + w / 2, y: y + h / 2 });
+import { centreOf, contains } from '@/rules/geometry/boxes';
 
 test('on a slanting line each word still covers its printed middle', () => {
   const boxes = [0.1, 0.3, 0.5, 0.7].map((x) => ({ x, y: 0.2 + x / 10, w: 0.15, h: 0.02 }));
 
   const aligned = alignBoxes(boxes);
 
-  expect(aligned.every((box, index) => contains(box, middleOf(boxes[index])))).toBe(true);
+  expect(aligned.every((box, index) => contains(box, centreOf(boxes[index])))).toBe(true);
 });
 
 test('a drop capital does not make its line reach into the next', () => {

@@ -4,10 +4,9 @@ import { encodeOneBitPng } from '@/imaging/oneBitPng';
 import type { SkiaApi } from '@/imaging/skia';
 import type { OcrBlock } from '@/model/page';
 import { writePdf } from '@/pdf/writePdf';
-
 import { loadSkia } from '../../dev/node/skia';
 import { layOutWords } from '../fakes/ocr';
-import { readPdf } from '../support/readPdf';
+import { readPdf } from '../support/pdf/readPdf';
 
 const PRO = { title: 'Lease', watermark: false };
 const FREE = { title: 'Lease', watermark: true };

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-
 import { disposing } from '@/imaging/disposing';
 import { encodeJpeg, paintImage } from '@/imaging/images';
 import type { SkiaApi } from '@/imaging/skia';
@@ -9,9 +8,8 @@ import type { Language } from '@/model/language';
 import { turnJpeg } from '@/processing/reading/pageImage';
 import { readText } from '@/processing/reading/readText';
 import { turnWords } from '@/processing/reading/turns';
-import { joinWords } from '@/rules/textLines';
+import { joinWords } from '@/rules/text/textLines';
 import type { OcrEngine, RecognisedWord } from '@/services/OcrEngine';
-
 import { createNodeFiles } from '../../dev/node/files';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { loadSkia } from '../../dev/node/skia';

@@ -3,9 +3,8 @@ import { editDocument, getDocument, type DocumentChanges } from '@/db/documents'
 import { listPages, replacePages, updatePage } from '@/db/pages';
 import type { Annotation } from '@/model/annotation';
 import type { Page } from '@/model/page';
-
 import { addDocument } from '../support/addDocument';
-import { readPdf } from '../support/readPdf';
+import { readPdf } from '../support/pdf/readPdf';
 import type { TestApp } from '../support/testApp';
 
 /** Small enough to render in no time. */

@@ -1,5 +1,4 @@
 import { pdfFileName } from '@/rules/fileName';
-import { roughFileSize } from '@/rules/fileSize';
 
 test.each([
   ['Lease für Müller 契約', 'Lease für Müller 契約.pdf'],
@@ -15,13 +14,4 @@ test.each([
 
 test('a long title is cut between characters, to fit any file system', () => {
   expect(pdfFileName('📄'.repeat(60))).toBe(`${'📄'.repeat(50)}.pdf`);
-});
-
-test.each([
-  [12, '1 KB'],
-  [343_000, '340 KB'],
-  [999_000, '1 MB'],
-  [2_440_000, '2.4 MB'],
-])('%d bytes read as %s', (byteCount, size) => {
-  expect(roughFileSize(byteCount)).toBe(size);
 });

@@ -1,10 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { addDocument } from '../support/addDocument';
-import { blackShare, readExport } from '../support/exportedPdf';
 import { layOutStage, shareAndRead, touch } from '../support/markScreens';
+import { blackShare, readExport } from '../support/pdf/exportedPdf';
 import { renderApp, tap, typeInto } from '../support/renderApp';
 import { openTestApp, type TestApp } from '../support/testApp';
 

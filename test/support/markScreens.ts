@@ -1,10 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
-import { pointsOf } from '@/rules/strokes';
-
-import { readExport } from './exportedPdf';
+import { pointsOf } from '@/rules/marks/strokes';
+import { readExport } from './pdf/exportedPdf';
 import { tap } from './renderApp';
 import type { TestApp } from './testApp';
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { saveAnnotations } from '@/db/annotations';
 import { drawAnnotation } from '@/imaging/annotations/drawAnnotation';
 import type { Drawing } from '@/imaging/annotations/typedText';
@@ -7,7 +6,7 @@ import { paintImage } from '@/imaging/images';
 import type { Annotation, Signature } from '@/model/annotation';
 import type { ScanDocument } from '@/model/document';
 import type { Size } from '@/model/geometry';
-import { NO_CONTENT } from '@/rules/marks';
+import { NO_CONTENT } from '@/rules/marks/marks';
 import type { Core } from '@/store/Core';
 
 function mark(fields: Pick<Annotation, 'kind'> & Partial<Annotation>): Annotation {

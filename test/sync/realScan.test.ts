@@ -1,9 +1,7 @@
 import { readFileSync } from 'node:fs';
-
 import { getDocument } from '@/db/documents';
 import { saveSignature } from '@/db/signatures';
-import { signatureMark } from '@/rules/marks';
-
+import { signatureMark } from '@/rules/marks/marks';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { afterThisTest } from '../support/cleanUp';
 import { cameraFile, capture, scanOf } from '../support/drafts';

@@ -1,10 +1,9 @@
 import { Circle, DashPathEffect, Group, Rect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-
 import type { Box, Size } from '@/model/geometry';
-import { handleOf, outlineOf } from '@/rules/markGrip';
-import type { Frame } from '@/rules/pageView';
+import type { Frame } from '@/rules/geometry/pageView';
+import { handleOf, outlineOf } from '@/rules/marks/markGrip';
 import { SELECTION_COLOURS } from '@/theme/marks';
 
 interface HeldProps {

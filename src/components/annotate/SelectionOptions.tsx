@@ -1,8 +1,7 @@
 import { IconButton, Text } from '@/components/ui';
 import type { Annotation } from '@/model/annotation';
-import { boundsOf, placeMark, resizeBox } from '@/rules/marks';
+import { boundsOf, placeMark, resizeBox } from '@/rules/marks/marks';
 import { INK_COLOURS } from '@/theme/marks';
-
 import { Swatches } from './Swatches';
 import type { MarkEditor } from './useMarkEditor';
 

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { SignatureTile } from '@/components/signature/SignatureTile';
 import type { PageView } from '@/components/stage/usePageView';
 import { ActionTile, PromptDialog, type IconName } from '@/components/ui';
 import { useApp } from '@/hooks/useApp';
 import { retype, textMark } from '@/imaging/annotations/textMark';
 import type { Annotation, Signature } from '@/model/annotation';
-import { signatureMark, type NewMark } from '@/rules/marks';
+import { signatureMark, type NewMark } from '@/rules/marks/marks';
 import { space, TOUCH_TARGET } from '@/theme';
 import { INK_COLOURS } from '@/theme/marks';
-
 import { BrushOptions } from './BrushOptions';
 import { SelectionOptions } from './SelectionOptions';
 import type { MarkEditor } from './useMarkEditor';

@@ -1,9 +1,7 @@
 import type { AccessibilityActionEvent } from 'react-native';
-
 import type { Annotation } from '@/model/annotation';
-import { boundsOf, keepOnPage, placeMark } from '@/rules/marks';
+import { boundsOf, keepOnPage, placeMark } from '@/rules/marks/marks';
 import { countOf } from '@/rules/plural';
-
 import type { MarkEditor } from './useMarkEditor';
 
 /** As a share of the page. */

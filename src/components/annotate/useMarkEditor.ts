@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
-
 import { saveAnnotations } from '@/db/annotations';
 import { useApp } from '@/hooks/useApp';
 import type { AnnotatedPage, Annotation } from '@/model/annotation';
-import { changedPages, NO_STEPS, withRedo, withStep, withUndo } from '@/rules/markHistory';
-import { NO_CONTENT, type NewMark } from '@/rules/marks';
+import { changedPages, NO_STEPS, withRedo, withStep, withUndo } from '@/rules/marks/markHistory';
+import { NO_CONTENT, type NewMark } from '@/rules/marks/marks';
 
 export type MarkEditor = ReturnType<typeof useMarkEditor>;
 

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-
 import { AnnotationLayer } from '@/components/annotate/AnnotationLayer';
 import { Icon, StoredImage, Text } from '@/components/ui';
 import { listAnnotations } from '@/db/annotations';
@@ -9,9 +8,8 @@ import type { ShownPage } from '@/db/pages';
 import { useApp } from '@/hooks/useApp';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { Size } from '@/model/geometry';
-import { fitFrame } from '@/rules/pageView';
+import { fitFrame } from '@/rules/geometry/pageView';
 import { space, useColours } from '@/theme';
-
 import { Zoomable } from './Zoomable';
 
 function useIsMissing(path: string | null): boolean {

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { Text as NativeText } from 'react-native';
-
 import { dateLabel } from '@/components/library/dateLabel';
 import { ListCard } from '@/components/library/ListCard';
 import { Thumbnail } from '@/components/library/Thumbnail';
 import { Text } from '@/components/ui';
 import type { SearchResult } from '@/library/search';
-import type { Snippet } from '@/rules/snippet';
+import type { Snippet } from '@/rules/text/snippet';
 import { MATCH_HIGHLIGHT } from '@/theme/libraryColours';
 
 /** For the inside of a Text, whose size and font it keeps. */

@@ -3,18 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
 import { useFingerTrail } from '@/components/stage/useFingerTrail';
 import { twoFingerGestures, usePageView } from '@/components/stage/usePageView';
 import { EditorHeader, Text } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { Box, Point } from '@/model/geometry';
-import { contains, grow } from '@/rules/boxes';
-import { toStage } from '@/rules/pageView';
-import { boxBetweenEnds } from '@/rules/strokes';
+import { contains, grow } from '@/rules/geometry/boxes';
+import { toStage } from '@/rules/geometry/pageView';
+import { boxBetweenEnds } from '@/rules/marks/strokes';
 import { contentColumn, space } from '@/theme';
 import { MASK_COLOURS } from '@/theme/marks';
-
 import { MaskedPage } from './MaskedPage';
 import { MaskPageTurner, type MaskViewProps } from './MaskPreview';
 

@@ -1,14 +1,13 @@
 import { Rect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-
 import { Marks } from '@/components/annotate/Marks';
 import { PageStage } from '@/components/stage/PageStage';
 import type { PageView } from '@/components/stage/usePageView';
 import type { SharedPage } from '@/export/shareable';
 import { useApp } from '@/hooks/useApp';
 import type { MaskRegion } from '@/model/mask';
+import { toStage } from '@/rules/geometry/pageView';
 import { regionKey } from '@/rules/masks/masking';
-import { toStage } from '@/rules/pageView';
 import { countOf } from '@/rules/plural';
 import { MASK_COLOURS } from '@/theme/marks';
 

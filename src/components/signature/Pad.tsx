@@ -1,12 +1,11 @@
 import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-
 import { useWetInk } from '@/components/stage/useWetInk';
 import { Text } from '@/components/ui';
 import { strokePath } from '@/imaging/annotations/strokePath';
 import type { Point } from '@/model/geometry';
-import { SIGNATURE_PEN_WIDTH } from '@/rules/marks';
+import { SIGNATURE_PEN_WIDTH } from '@/rules/marks/marks';
 import { lightColours, radius, space, useColours } from '@/theme';
 
 const UNSCALED = { width: 1, height: 1 };

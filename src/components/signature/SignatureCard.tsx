@@ -1,11 +1,10 @@
 import { Canvas, Path } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
-
 import { Tappable } from '@/components/ui';
 import { strokePath } from '@/imaging/annotations/strokePath';
 import type { Signature } from '@/model/annotation';
-import { WHOLE_PAGE } from '@/rules/boxes';
-import { refitStroke, signatureBounds } from '@/rules/strokes';
+import { WHOLE_PAGE } from '@/rules/geometry/boxes';
+import { refitStroke, signatureBounds } from '@/rules/marks/strokes';
 import { radius, space, useColours } from '@/theme';
 
 interface SignatureCardProps {

@@ -2,7 +2,7 @@ import { Row } from '@/components/ui';
 import { openPaywall } from '@/hooks/navigation';
 import { usePlan } from '@/hooks/usePlan';
 import type { Tag } from '@/model/tag';
-import { allowsAnotherTag } from '@/rules/libraryLimits';
+import { allowsAnotherTag } from '@/rules/plans';
 
 interface NewTagRowProps {
   tags: Tag[];

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-
 import { openPaywall } from '@/hooks/navigation';
 import { useVaults } from '@/hooks/useLibrary';
 import { usePlan } from '@/hooks/usePlan';
-import { allowsAnotherVault } from '@/rules/libraryLimits';
+import { allowsAnotherVault } from '@/rules/plans';
 
 /** The props that every "New vault" control shares. */
 export function useNewVault() {

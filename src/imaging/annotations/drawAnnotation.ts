@@ -1,9 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-
 import type { Annotation } from '@/model/annotation';
 import type { Size } from '@/model/geometry';
-import { refitStroke, signatureBounds } from '@/rules/strokes';
-
+import { refitStroke, signatureBounds } from '@/rules/marks/strokes';
 import { disposing } from '../disposing';
 import { BlendMode, PaintStyle, StrokeCap, StrokeJoin, type SkiaApi } from '../skia';
 import { strokePath } from './strokePath';

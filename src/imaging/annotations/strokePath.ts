@@ -1,5 +1,5 @@
 import type { Size } from '@/model/geometry';
-import { pointsOf } from '@/rules/strokes';
+import { pointsOf } from '@/rules/marks/strokes';
 
 /**
  * A stroke as an SVG path, scaled to `size`. It curves through the midpoints between touches, which

@@ -1,10 +1,9 @@
 import { addRotations, type Rotation } from '@/model/geometry';
 import type { Language } from '@/model/language';
 import type { OcrBlock } from '@/model/page';
-import { languageOf } from '@/rules/scripts';
+import { languageOf } from '@/rules/text/scripts';
 import type { OcrEngine, RecognisedWord } from '@/services/OcrEngine';
 import type { Services } from '@/services/Services';
-
 import { SCRATCH_FOLDER } from '../scratch';
 import { discardFiles } from '../storeFiles';
 import { isWorthKeeping, readsClearlyBetter, readsWell } from './legibility';

@@ -1,6 +1,7 @@
 import { ROTATIONS, type Box, type Rotation } from '@/model/geometry';
-import { isRightToLeft } from '@/rules/scripts';
-import { splitIntoLines } from '@/rules/textLines';
+import { centreOf } from '@/rules/geometry/boxes';
+import { isRightToLeft } from '@/rules/text/scripts';
+import { splitIntoLines } from '@/rules/text/textLines';
 import type { RecognisedWord } from '@/services/OcrEngine';
 
 /** A few words along a margin or in a stamp must not turn a page. */
@@ -36,8 +37,8 @@ export function turnWords<Word extends { box: Box }>(words: Word[], turn: Rotati
 
 /** The clockwise turn that would bring `second` to the right of `first`. */
 function turnBetween(first: Box, second: Box): Rotation {
-  const across = second.x + second.w / 2 - (first.x + first.w / 2);
-  const down = second.y + second.h / 2 - (first.y + first.h / 2);
+  const across = centreOf(second).x - centreOf(first).x;
+  const down = centreOf(second).y - centreOf(first).y;
   if (Math.abs(across) >= Math.abs(down)) return across >= 0 ? 0 : 180;
   return down > 0 ? 270 : 90;
 }

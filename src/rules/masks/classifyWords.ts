@@ -1,7 +1,6 @@
 import type { MaskKind } from '@/model/mask';
-
+import { plainText } from '../text/plainText';
 import { findSensitiveSpans } from './patterns';
-import { plainText } from './plainText';
 
 export interface SpacedWord {
   text: string;

@@ -1,6 +1,5 @@
 import type { MaskKind } from '@/model/mask';
-
-import { digitsOf } from './plainText';
+import { digitsOf } from '../text/plainText';
 import { findSpans, type SensitiveSpan, type Span } from './spans';
 
 const CARD_DIGITS = { min: 13, max: 19 };

@@ -1,8 +1,7 @@
 import type { Size } from '@/model/geometry';
 import type { MaskKind, MaskRegion } from '@/model/mask';
 import type { OcrBlock, Page } from '@/model/page';
-
-import { gapBetween, grow, shortSide, unionOf } from '../boxes';
+import { gapBetween, grow, shortSide, unionOf } from '../geometry/boxes';
 import { classifyWords, type SpacedWord } from './classifyWords';
 
 /** Both in letter heights. */

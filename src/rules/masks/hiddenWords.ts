@@ -1,9 +1,8 @@
 import type { Annotation } from '@/model/annotation';
 import type { Box, Size } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
-
-import { grow, overlap, shortSide } from '../boxes';
-import { crossingTest } from '../strokes';
+import { grow, overlap, shortSide } from '../geometry/boxes';
+import { crossingTest } from '../marks/strokes';
 
 /** In letter heights, and less than the narrowest digit is wide. */
 const RIM = 0.25;

@@ -1,6 +1,6 @@
+import { digitsOf } from '../text/plainText';
 import { findDigitRuns } from './digitRuns';
 import { withoutEverydayNumbers } from './everydayNumbers';
-import { digitsOf } from './plainText';
 import { findSpans, type SensitiveSpan } from './spans';
 
 const { raw } = String;

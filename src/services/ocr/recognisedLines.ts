@@ -1,6 +1,5 @@
-import { unionOf } from '@/rules/boxes';
-import { isEastAsian, needsSpaceBetween } from '@/rules/scripts';
-
+import { unionOf } from '@/rules/geometry/boxes';
+import { isEastAsian, needsSpaceBetween } from '@/rules/text/scripts';
 import type { RecognisedWord } from '../OcrEngine';
 
 type Piece = Omit<RecognisedWord, 'line'>;

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '@/model/language';
-import { isWrittenInLatin } from '@/rules/scripts';
+import { isWrittenInLatin } from '@/rules/text/scripts';
 
 /** Vision's tags vary with the version of iOS, and some are its own invention, so it is asked. */
 function tagsOf(language: Language, supportedTags: string[]): string[] {

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-
 import { withStoredImage } from '@/capture/withStoredImage';
 import { ActionTile, EditorHeader, Loaded, Screen } from '@/components/ui';
 import { useApp } from '@/hooks/useApp';
@@ -10,10 +9,8 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useMessages } from '@/hooks/useMessages';
 import { sizeOf } from '@/imaging/images';
-import { FULL_FRAME, type Corners } from '@/model/geometry';
-import { fitWithin } from '@/pdf/paperSize';
+import { fitWithin, FULL_FRAME, type Corners } from '@/model/geometry';
 import { space } from '@/theme';
-
 import { Stage } from '../Stage';
 import { CropFrame, FRAME_MARGIN } from './CropFrame';
 

@@ -1,8 +1,7 @@
 import type { Annotation, Signature } from '@/model/annotation';
 import type { Box, Point, Size } from '@/model/geometry';
-
-import { boxAround, grow, overlap } from './boxes';
-import { clamp } from './pageView';
+import { boxAround, centreOf, grow, overlap } from '../geometry/boxes';
+import { clamp } from '../numbers';
 import { crossingTest, pointsOf, refitStroke, signatureBounds } from './strokes';
 
 /** What a tool makes. The rest of an annotation is filled in when it is put on a page. */
@@ -40,7 +39,7 @@ export function resizeBox(box: Box, factor: number, anchor: 'centre' | 'corner')
   const scale = clamp(longSide * factor, Math.min(SMALLEST_MARK, longSide), 1) / longSide;
   const size = { w: box.w * scale, h: box.h * scale };
   if (anchor === 'corner') return keepOnPage({ ...box, ...size });
-  return centredOn({ x: box.x + box.w / 2, y: box.y + box.h / 2 }, size);
+  return centredOn(centreOf(box), size);
 }
 
 export function boundsOf({ rect, points, strokeWidth }: Annotation, page: Size): Box {

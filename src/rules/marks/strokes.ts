@@ -1,6 +1,5 @@
 import type { Box, Point } from '@/model/geometry';
-
-import { boxAround, overlap } from './boxes';
+import { boxAround, overlap } from '../geometry/boxes';
 
 /** A stroke is stored as a flat list: x, y, x, y... */
 export function pointsOf(stroke: number[]): Point[] {

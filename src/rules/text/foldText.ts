@@ -1,5 +1,5 @@
 /** A stretch of a string, in UTF-16 units. `end` is just past it. */
-export interface Span {
+interface Span {
   start: number;
   end: number;
 }

@@ -1,4 +1,5 @@
-import type { Box, Point, Size } from '@/model/geometry';
+import { fitWithin, type Box, type Point, type Size } from '@/model/geometry';
+import { clamp } from '../numbers';
 
 const MAX_ZOOM = 6;
 const STAGE_PADDING = 12;
@@ -6,19 +7,11 @@ const STAGE_PADDING = 12;
 /** Where a page lies on the stage that shows it, in points. It is larger than the stage when zoomed. */
 export interface Frame extends Point, Size {}
 
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** The whole page, centred. */
 export function fitFrame(page: Size, stage: Size): Frame {
-  const scale = Math.min(
-    (stage.width - 2 * STAGE_PADDING) / page.width,
-    (stage.height - 2 * STAGE_PADDING) / page.height,
-  );
-  const width = page.width * scale;
-  const height = page.height * scale;
+  const padding = 2 * STAGE_PADDING;
+  const room = { width: stage.width - padding, height: stage.height - padding };
+  const { width, height } = fitWithin(page, room);
   return { x: (stage.width - width) / 2, y: (stage.height - height) / 2, width, height };
 }
 

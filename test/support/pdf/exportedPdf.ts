@@ -1,9 +1,7 @@
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
-
 import type { Box } from '@/model/geometry';
-
-import { readUri } from '../../dev/node/files';
+import { readUri } from '../../../dev/node/files';
 import { readPdf, type PdfImage } from './readPdf';
 
 /** An export as its receiver gets it: the file, its text and its pixels. */

@@ -15,6 +15,11 @@ export function unionOf(boxes: Box[]): Box {
   return boxAround(boxes.flatMap((box) => [box, { x: box.x + box.w, y: box.y + box.h }]));
 }
 
+export function centreOf({ x, y, w, h }: Box): Point {
+  'worklet';
+  return { x: x + w / 2, y: y + h / 2 };
+}
+
 /** Adds the same number of pixels on every side. A negative number takes them away. */
 export function grow(box: Box, pixels: number, page: Size): Box {
   'worklet';

@@ -1,8 +1,7 @@
 import type { Box, Point } from '@/model/geometry';
-
-import { contains, grow } from './boxes';
+import { contains, grow } from '../geometry/boxes';
+import { toPage, toStage, type Frame } from '../geometry/pageView';
 import { keepOnPage, resizeBox } from './marks';
-import { toPage, toStage, type Frame } from './pageView';
 
 /** By what a finger holds the selected mark. */
 export type Grip = 'body' | 'handle';

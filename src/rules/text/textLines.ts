@@ -10,13 +10,13 @@ export function splitIntoLines<Word extends { line: number }>(words: Word[]): Wo
   return lines;
 }
 
+function joinLine(words: { text: string }[]): string {
+  return words
+    .map((word) => word.text)
+    .reduce((line, word) => (needsSpaceBetween(line, word) ? `${line} ${word}` : line + word));
+}
+
 /** The words as one text, with a line for each printed line. */
 export function joinWords(words: { text: string; line: number }[]): string {
-  return splitIntoLines(words)
-    .map((line) =>
-      line
-        .map((word) => word.text)
-        .reduce((text, word) => text + (needsSpaceBetween(text, word) ? ' ' : '') + word),
-    )
-    .join('\n');
+  return splitIntoLines(words).map(joinLine).join('\n');
 }

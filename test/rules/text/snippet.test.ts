@@ -1,7 +1,6 @@
 import fc from 'fast-check';
-
-import { foldQuery, foldText } from '@/rules/foldText';
-import { snippetOf } from '@/rules/snippet';
+import { foldQuery, foldText } from '@/rules/text/foldText';
+import { snippetOf } from '@/rules/text/snippet';
 
 function highlighted(text: string, query: string): string | undefined {
   return snippetOf(text, foldQuery(query))?.match;
