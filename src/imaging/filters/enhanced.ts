@@ -27,7 +27,8 @@ float pictureTone(float depth) {
 }
 
 half4 enhance(float2 at, float3 pixel) {
-  float2 around = guide.eval(at).rg;
+  float3 around = guide.eval(at).rgb;
+  float inArtwork = max(around.g, around.b);
   float depth = 1 - luma(pixel) / luma(paperColour);
   float3 tint = (pixel - (1 - depth) * paperColour) / luma(paperColour);
   float detail = luma(blurred.eval(at).rgb - pixel) / luma(paperColour);
@@ -35,8 +36,8 @@ half4 enhance(float2 at, float3 pixel) {
 
   // Darkening coloured ink as much as black ink would muddy it.
   float colourfulness = strongest(tint) - weakest(tint);
-  float stray = COLOUR_NOISE + NEARLY_GREY * max(depth, 0) * (1 - around.g);
-  float gentleness = max(around.g, 0.6 * smoothstep(stray, 3 * stray, colourfulness));
+  float stray = COLOUR_NOISE + NEARLY_GREY * max(depth, 0) * (1 - inArtwork);
+  float gentleness = max(inArtwork, 0.8 * smoothstep(stray, 2.5 * stray, colourfulness));
   float tone = mix(inkTone(depth, around.r), pictureTone(depth), gentleness);
 
   tint *= SATURATION * smoothstep(stray / 2, 1.5 * stray, colourfulness);

@@ -14,19 +14,20 @@ const INK_LONG_SIDE = 1024;
 
 const COMBINE = `
 uniform shader darkest;
-uniform shader pictureMask;
+uniform shader artworkMask;
 uniform float3 paperColour;
 
 half4 main(float2 at) {
   float inkDepth = 1 - luma(darkest.eval(at).rgb) / luma(paperColour);
-  return half4(saturate(inkDepth), pictureMask.eval(at).r, 0, 1);
+  return half4(saturate(inkDepth), artworkMask.eval(at).rg, 1);
 }`;
 
 /**
  * What a filter needs to know of each pixel's surroundings, in one small image that the caller
- * disposes of. Red is the depth of the darkest ink nearby, and green is 1 inside a picture.
+ * disposes of. Red is the depth of the darkest ink nearby, green is 1 inside a picture, and blue
+ * is 1 on a pale tint.
  */
-export function makeGuide(skia: SkiaApi, { image, pictureMask, paperColour }: EvenPage): SkImage {
+export function makeGuide(skia: SkiaApi, { image, artworkMask, paperColour }: EvenPage): SkImage {
   return disposing((own) => {
     const page = own(resizeImage(skia, image, shrinkToFit(sizeOf(image), INK_LONG_SIDE)));
     const quarter = own(pool(skia, own(pool(skia, page, 'darkest')), 'darkest'));
@@ -35,7 +36,7 @@ export function makeGuide(skia: SkiaApi, { image, pictureMask, paperColour }: Ev
     return runShader(skia, {
       sksl: COMBINE,
       size: sizeOf(quarter),
-      images: [darkest, pictureMask],
+      images: [darkest, artworkMask],
       uniforms: paperColour,
     });
   });

@@ -23,9 +23,9 @@ uniform shader image;
 
 half4 main(float2 at) {
   float2 corner = float2(0.25, -0.25);
-  half4 sum = image.eval(at - 0.25) + image.eval(at + 0.25);
+  float4 sum = image.eval(at - 0.25) + image.eval(at + 0.25);
   sum += image.eval(at - corner) + image.eval(at + corner);
-  return sum / max(sum.a, 1);
+  return half4(sum / max(sum.a, 1));
 }`;
 
 const FILL_FROM_COARSE = `
@@ -59,8 +59,8 @@ uniform shader image;
 half4 main(float2 at) {
   const float2 FALLING = float2(0.375, 0.375);
   const float2 RISING = float2(0.375, -0.375);
-  half4 sum = image.eval(at - FALLING) + image.eval(at + FALLING);
-  return (sum + image.eval(at - RISING) + image.eval(at + RISING)) / 4;
+  float4 sum = image.eval(at - FALLING) + image.eval(at + FALLING);
+  return half4((sum + image.eval(at - RISING) + image.eval(at + RISING)) / 4);
 }`;
 
 function halveSoftly(skia: SkiaApi, image: SkImage): SkImage {
@@ -77,14 +77,15 @@ uniform shader paper;
 uniform shader detailed;
 
 // Shares of the light.
-const float SURELY_INK = 0.88;
-const float SURELY_BARE = 0.95;
-const float NOISE = 4.0 / 255;
+const float SURELY_INK = 0.92;
+const float SURELY_BARE = 0.99;
+// In deep shade, noise is a large share of the light, and must not be taken for ink.
+const float NOISE = 8.0 / 255;
 
 float4 miss(float2 at) {
   float3 expected = light.eval(at).rgb;
   float3 seen = detailed.eval(at).rgb;
-  float bare = smoothstep(SURELY_INK, SURELY_BARE, (luma(seen) + NOISE) / (luma(expected) + NOISE));
+  float bare = smoothstep(SURELY_INK, SURELY_BARE, (luma(seen) + NOISE) / max(luma(expected), NOISE));
   return bare * float4(saturate(0.5 + ${MAGNIFIED} * (seen - expected)), 1);
 }
 
@@ -158,8 +159,8 @@ uniform shader light;
 uniform shader coarse;
 
 // Shares of the brightness.
-const float FAINT = 0.01;
-const float STRONG = 0.03;
+const float FAINT = 0.015;
+const float STRONG = 0.045;
 
 half4 main(float2 at) {
   float3 fine = light.eval(at).rgb;

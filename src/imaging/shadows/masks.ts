@@ -66,31 +66,34 @@ export function cutOutPaper(
 /** In pairs of cells. Artwork is a picture if it is wider than about 9 mm of an A4 sheet. */
 const PICTURE_RADIUS = 2;
 
-const MARK_PICTURES = `
+const MARK_ARTWORK = `
 uniform shader paper;
+uniform shader roundPictures;
+uniform shader ground;
 uniform shader darkestGround;
 uniform shader light;
 
-// Artwork with nothing darker than this nearby is a tint behind text.
 const float PALE = 0.72;
 
 half4 main(float2 at) {
-  bool isDark = luma(darkestGround.eval(at).rgb) < PALE * luma(light.eval(at).rgb);
-  return isDark && paper.eval(at).a < 0.5 ? half4(1) : half4(0, 0, 0, 1);
+  float pale = PALE * luma(light.eval(at).rgb);
+  bool isPicture = roundPictures.eval(at).a < 0.5 && luma(darkestGround.eval(at).rgb) < pale;
+  bool isTint = paper.eval(at).a < 0.5 && luma(ground.eval(at).rgb) >= pale;
+  return half4(isPicture ? 1 : 0, isTint ? 1 : 0, 0, 1);
 }`;
 
-/** White over pictures and black elsewhere. The caller disposes of the image. */
-export function markPictures(
+/** Red over pictures, and green over pale tints. The caller disposes of the image. */
+export function markArtwork(
   skia: SkiaApi,
   { paper, ground, light }: Record<'paper' | 'ground' | 'light', SkImage>,
 ): SkImage {
   return disposing((own) => {
-    const withoutSmallArtwork = own(
-      spread(skia, own(pool(skia, paper, 'darkest')), 'brightest', PICTURE_RADIUS),
-    );
+    const halfPaper = own(pool(skia, paper, 'darkest'));
+    const withoutSmallArtwork = own(spread(skia, halfPaper, 'brightest', PICTURE_RADIUS));
     const roundPictures = own(spread(skia, withoutSmallArtwork, 'darkest', PICTURE_RADIUS));
     const quarterGround = own(pool(skia, own(pool(skia, ground, 'darkest')), 'darkest'));
-    const images = [roundPictures, own(spread(skia, quarterGround, 'darkest', 1)), light];
-    return runShader(skia, { sksl: MARK_PICTURES, size: sizeOf(roundPictures), images });
+    const darkestGround = own(spread(skia, quarterGround, 'darkest', 1));
+    const images = [halfPaper, roundPictures, ground, darkestGround, light];
+    return runShader(skia, { sksl: MARK_ARTWORK, size: sizeOf(halfPaper), images });
   });
 }

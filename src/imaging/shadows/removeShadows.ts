@@ -6,7 +6,7 @@ import { paintImage, resizeImage, sizeOf } from '../images';
 import type { SkiaApi } from '../skia';
 import { estimateLight } from './estimateLight';
 import { findPaper } from './findPaper';
-import { cutOutPaper, markPictures } from './masks';
+import { cutOutPaper, markArtwork } from './masks';
 import { measureTone } from './measureTone';
 import { looksLikeCard, truePaperColour, WHITE_PAPER } from './paperColour';
 import { relight } from './relight';
@@ -18,8 +18,8 @@ export interface EvenPage {
   image: SkImage;
   /** The colour of bare paper in that image. */
   paperColour: Colour;
-  /** A small image that is white over pictures and black elsewhere. */
-  pictureMask: SkImage;
+  /** A small image that is red over pictures and green over pale tints. */
+  artworkMask: SkImage;
   dispose(): void;
 }
 
@@ -36,7 +36,7 @@ export function removeShadows(skia: SkiaApi, page: SkImage): EvenPage {
     const isCard = looksLikeCard(sizeOf(page), tone.artworkShare);
     const paperColour = truePaperColour(tone.litPaper, isCard);
     const image = relight(skia, page, { light, tone, paperColour, isCard });
-    return evenPage(image, paperColour, markPictures(skia, { paper, ground: small.ground, light }));
+    return evenPage(image, paperColour, markArtwork(skia, { paper, ground: small.ground, light }));
   });
 }
 
@@ -44,15 +44,15 @@ export function removeShadows(skia: SkiaApi, page: SkImage): EvenPage {
 function asItIs(skia: SkiaApi, page: SkImage): EvenPage {
   const image = resizeImage(skia, page, sizeOf(page));
   const allPicture = paintImage(skia, { width: 1, height: 1 }, (canvas) =>
-    canvas.clear(skia.Color('white')),
+    canvas.clear(skia.Color('red')),
   );
   return evenPage(image, WHITE_PAPER, allPicture);
 }
 
-function evenPage(image: SkImage, paperColour: Colour, pictureMask: SkImage): EvenPage {
+function evenPage(image: SkImage, paperColour: Colour, artworkMask: SkImage): EvenPage {
   const dispose = () => {
     image.dispose();
-    pictureMask.dispose();
+    artworkMask.dispose();
   };
-  return { image, paperColour, pictureMask, dispose };
+  return { image, paperColour, artworkMask, dispose };
 }

@@ -36,7 +36,7 @@ const float CRISP = 0.6;
 const float PALEST_INK = 0.8;
 
 float whiteness(float3 colour) {
-  return (3 * luma(colour) + weakest(colour)) / 4;
+  return (luma(colour) + weakest(colour)) / 2;
 }
 
 // A change of hue alone counts for less, because JPEG smears the hue of ink over the paper.

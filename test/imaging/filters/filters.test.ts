@@ -88,13 +88,16 @@ describe('B&W', () => {
     expect(page.level(middle)).toBeLessThan(200);
   });
 
-  test('keeps highlighted text on a white ground', async () => {
+  test.each([
+    ['highlighter', [1, 0.95, 0.4]],
+    ['a shaded box', grey(0.8)],
+  ])('drops %s from behind text', async (_, leaves) => {
     const page = await scanScene(
-      { layers: [text(), patch({ x: 0.15, y: 0.2, w: 0.5, h: 0.2 }, [1, 0.95, 0.4])] },
+      { layers: [text(), patch({ x: 0.15, y: 0.2, w: 0.5, h: 0.7 }, leaves)] },
       'bw',
     );
 
-    expect(page.level({ x: 0.2, y: 0.33, w: 0.4, h: 0.015 })).toBe(255);
+    expect(page.level(BLANK)).toBe(255);
   });
 });
 
