@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
 import { writePdf, type PdfPage } from '@/pdf/writePdf';
 import { countOf } from '@/rules/plural';
-
 import { loadEdgeModel } from '../node/edgeModel';
 import { createNodeFiles } from '../node/files';
 import { createNodeOcr } from '../node/ocr';
@@ -14,8 +12,10 @@ import { createNodePhotos } from '../node/photos';
 import { loadSkia } from '../node/skia';
 import { parseScanOptions, type ScanOptions } from './scanOptions';
 import { maskPage, scanPhoto, type ScanServices } from './scanPhoto';
+import { listEarlierResults, RESULTS } from './scanResults';
 
 async function scan(services: ScanServices, options: ScanOptions): Promise<void> {
+  for (const file of listEarlierResults(options.out)) await rm(file, { force: true });
   const out = createNodeFiles(options.out);
   const outlines: (number[][] | null)[] = [];
   const pdfPages: PdfPage[] = [];
@@ -24,13 +24,13 @@ async function scan(services: ScanServices, options: ScanOptions): Promise<void>
     const { corners, page } = await scanPhoto(services, file, options);
     outlines.push(corners?.map(({ x, y }) => [x, y]) ?? null);
     if (!page) continue;
-    await out.write(`pages/${index + 1}.${page.image.format}`, page.image.bytes);
+    await out.write(`${RESULTS.pages}/${index + 1}.${page.image.format}`, page.image.bytes);
     if (options.stopAfter === 'pdf') pdfPages.push(options.mask ? maskPage(services, page) : page);
   }
 
-  await out.write('corners.json', Buffer.from(JSON.stringify(outlines)));
+  await out.write(RESULTS.corners, Buffer.from(JSON.stringify(outlines)));
   if (options.stopAfter === 'pdf') {
-    await out.write('scan.pdf', await writePdf(pdfPages, { title: 'Scan', watermark: false }));
+    await out.write(RESULTS.pdf, await writePdf(pdfPages, { title: 'Scan', watermark: false }));
   }
   console.log(`Scanned ${countOf(outlines.length, 'photo')} into ${options.out}`);
 }

@@ -1,8 +1,9 @@
 import { statSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-
 import { LANGUAGES } from '@/model/language';
 import { FILTERS } from '@/model/page';
+import { listEarlierResults } from './scanResults';
 
 const USAGE = `Usage: npm run scan -- --out DIR [--filter bw|enhanced|original] [--languages en,de]
          [--full-frame] [--mask] [--stop-after corners|pages] PHOTO...`;
@@ -34,6 +35,9 @@ export function parseScanOptions(args: string[]) {
   }
   const missing = positionals.find((file) => !statSync(file, { throwIfNoEntry: false })?.isFile());
   if (missing !== undefined) throw new Error(`There is no file “${missing}”.`);
+  const earlierResults = listEarlierResults(values.out);
+  const doomed = positionals.find((file) => earlierResults.includes(resolve(file)));
+  if (doomed) throw new Error(`The results would replace “${doomed}”. Name another folder.`);
 
   return {
     photoFiles: positionals,
