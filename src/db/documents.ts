@@ -2,6 +2,7 @@ import type { ScanDocument } from '@/model/document';
 import { foldText } from '@/rules/text/foldText';
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
+import { execute, listOf, sql } from './sql';
 
 /** A document without the order of its pages, which `replacePages` stores. */
 export type DocumentRecord = Omit<ScanDocument, 'pageIds'>;
@@ -30,10 +31,10 @@ export async function putDocument(
 ): Promise<void> {
   await putRow(transaction, 'documents', { ...columns, foldedTitle: foldText(columns.title) });
   await transaction.run('DELETE FROM documentTags WHERE documentId = ?', [columns.id]);
-  await transaction.run(
-    `INSERT INTO documentTags (documentId, tagId)
-     SELECT ?, id FROM tags WHERE id IN (SELECT value FROM json_each(?))`,
-    [columns.id, JSON.stringify(tagIds)],
+  await execute(
+    transaction,
+    sql`INSERT INTO documentTags (documentId, tagId)
+        SELECT ${columns.id}, id FROM tags WHERE id IN ${listOf(tagIds)}`,
   );
 }
 
@@ -60,10 +61,10 @@ export async function editDocument(
   changes: DocumentChanges = {},
 ): Promise<void> {
   await updateDocument(transaction, id, { ...changes, syncState: 'local' });
-  await transaction.run('UPDATE documents SET updatedAt = max(?, updatedAt + 1) WHERE id = ?', [
-    now,
-    id,
-  ]);
+  await execute(
+    transaction,
+    sql`UPDATE documents SET updatedAt = max(${now}, updatedAt + 1) WHERE id = ${id}`,
+  );
 }
 
 /** Takes its pages, annotations and index entries with it. Its files are the caller's to remove. */

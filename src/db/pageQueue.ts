@@ -1,9 +1,9 @@
 import type { ScanDocument } from '@/model/document';
 import type { Page, PageStage } from '@/model/page';
-
 import type { Reader, Transaction } from './Database';
 import { editDocument } from './documents';
 import { getPage, updatePage } from './pages';
+import { listOf, select, sql } from './sql';
 import { markFolderToSweep } from './storedFiles';
 
 /** One piece of work for the page queue, and when its document last changed. */
@@ -92,11 +92,27 @@ export async function requeuePages(
   stages: PageStage[],
   now: number,
 ): Promise<void> {
+  const requeued = await select(
+    transaction,
+    sql`UPDATE pages SET stage = iif(stage = 'renderFailed', 'toRender', 'toRead')
+        WHERE documentId = ${documentId} AND stage IN ${listOf(stages)}
+        RETURNING id`,
+  );
+  if (requeued.length > 0) await notePagesChanged(transaction, documentId, now);
+}
+
+/** Sends the page that has this finished image back to be rendered. */
+export async function requeueImage(
+  transaction: Transaction,
+  documentId: string,
+  processedImagePath: string,
+  now: number,
+): Promise<void> {
   const requeued = await transaction.all(
-    `UPDATE pages SET stage = iif(stage = 'renderFailed', 'toRender', 'toRead')
-     WHERE documentId = ? AND stage IN (SELECT value FROM json_each(?))
+    `UPDATE pages SET stage = 'toRender', processedImagePath = NULL
+     WHERE documentId = ? AND processedImagePath = ?
      RETURNING id`,
-    [documentId, JSON.stringify(stages)],
+    [documentId, processedImagePath],
   );
   if (requeued.length > 0) await notePagesChanged(transaction, documentId, now);
 }

@@ -1,8 +1,8 @@
 import type { Page } from '@/model/page';
-
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
 import { indexPage } from './searchIndex';
+import { execute, listOf, sql } from './sql';
 
 type PageRow = Omit<Page, 'corners' | 'ocrBlocks'> & { corners: string; ocrBlocks: string };
 
@@ -63,9 +63,10 @@ export async function replacePages(
   documentId: string,
   pages: Page[],
 ): Promise<void> {
-  await transaction.run(
-    'DELETE FROM pages WHERE documentId = ? AND id NOT IN (SELECT value FROM json_each(?))',
-    [documentId, JSON.stringify(pages.map((page) => page.id))],
+  const keptIds = listOf(pages.map((page) => page.id));
+  await execute(
+    transaction,
+    sql`DELETE FROM pages WHERE documentId = ${documentId} AND id NOT IN ${keptIds}`,
   );
   for (const [position, page] of pages.entries()) await putPage(transaction, page, position);
 }

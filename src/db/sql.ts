@@ -1,6 +1,5 @@
 import type { SqlValue } from '@/services/SqlConnection';
-
-import type { Reader } from './Database';
+import type { Reader, Transaction } from './Database';
 
 /** A piece of a query, together with the values for its placeholders. */
 export interface Sql {
@@ -28,4 +27,8 @@ export function listOf(values: SqlValue[]): Sql {
 
 export function select<Row>(reader: Reader, query: Sql): Promise<Row[]> {
   return reader.all<Row>(query.text, query.parameters);
+}
+
+export function execute(transaction: Transaction, statement: Sql): Promise<void> {
+  return transaction.run(statement.text, statement.parameters);
 }

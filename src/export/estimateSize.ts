@@ -1,8 +1,8 @@
 import type { AnnotatedPage } from '@/model/annotation';
+import { imageFormatOf } from '@/model/paths';
 import type { Services } from '@/services/Services';
-
+import { SMALL_PAGE_BYTES } from './compressImage';
 import { areAllBlack } from './flattenPage';
-import { SMALL_PAGE_BYTES } from './shrinkImage';
 
 type Measuring = Pick<Services, 'files' | 'skia'>;
 
@@ -15,7 +15,7 @@ async function imageBytes({ files, skia }: Measuring, page: AnnotatedPage, small
   const path = page.processedImagePath;
   if (path === null) return 0;
   const stored = (await files.size(path)) ?? 0;
-  const isOneBit = path.endsWith('.png');
+  const isOneBit = imageFormatOf(path) === 'png';
   if (isOneBit && areAllBlack(skia, page.annotations)) return stored;
   const asJpeg = isOneBit ? stored * JPEG_OVER_ONE_BIT : stored;
   return smaller ? Math.min(asJpeg, SMALL_PAGE_BYTES) : asJpeg;

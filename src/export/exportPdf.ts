@@ -1,5 +1,6 @@
 import { yieldToScreen } from '@/async/yieldToScreen';
 import type { Database } from '@/db/Database';
+import { redoLostImages } from '@/library/redoLostImages';
 import { UserError } from '@/model/UserError';
 import { readStoredPdfPage } from '@/pdf/storedPdfPage';
 import { writePdf, type PdfPage } from '@/pdf/writePdf';
@@ -7,13 +8,12 @@ import { applyMasking, type Masking } from '@/rules/masks/masking';
 import { parsePageRange } from '@/rules/pageRange';
 import { ProRequiredError, type Plan } from '@/rules/plans';
 import type { Services } from '@/services/Services';
-
+import { compressImage } from './compressImage';
 import { storeExport } from './exportFiles';
 import { flattenPage } from './flattenPage';
 import { findObstacle } from './obstacles';
 import { findRegions, maskedTitle, masksOn } from './planMasks';
 import { readShareable, type SharedPage } from './shareable';
-import { shrinkImage } from './shrinkImage';
 
 export interface Exporter {
   services: Pick<Services, 'skia' | 'skiaFonts' | 'files' | 'cache' | 'clock' | 'newId'>;
@@ -58,6 +58,7 @@ export async function exportPdf(
   // Refused, rather than sent without the masks that were asked for.
   if (masking && !plan.autoMask) throw new ProRequiredError('autoMask');
 
+  for (const id of documentIds) await redoLostImages({ db, services }, id);
   const shareable = await db.read((reader) => readShareable(reader, documentIds));
   const pages = choosePages(shareable.pages, request);
   const regions = masking ? applyMasking(masking, findRegions(services, shareable.pages)) : [];
@@ -69,7 +70,7 @@ export async function exportPdf(
     const stored = await readStoredPdfPage(services.files, page);
     const marks = { annotations: page.annotations, masks: masksOn(page, regions) };
     const { image, words } = flattenPage(services, stored, marks);
-    finished.push({ image: smaller ? shrinkImage(services.skia, image) : image, words });
+    finished.push({ image: smaller ? compressImage(services.skia, image) : image, words });
     // Writing the file counts as one step more.
     onProgress?.(finished.length / (pages.length + 1));
     await yieldToScreen();

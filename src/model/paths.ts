@@ -15,3 +15,12 @@ export function documentFilePath(
 ): string {
   return `${documentFolder(documentId)}/${fileId}.${extension}`;
 }
+
+export function fileNameOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** Only black and white pages are PNGs. */
+export function imageFormatOf(path: string): 'jpg' | 'png' {
+  return path.endsWith('.png') ? 'png' : 'jpg';
+}

@@ -4,14 +4,13 @@ import { yieldToScreen } from '@/async/yieldToScreen';
 import { getDocument } from '@/db/documents';
 import { advancePage, beginStep, endStep, listSteps, type Step } from '@/db/pageQueue';
 import { getPage } from '@/db/pages';
+import { discardFiles } from '@/services/Files';
 import { onReturnToApp } from '@/services/Lifecycle';
-
 import { pdfStep } from './pdfStep';
 import type { QueueContext } from './QueueContext';
 import { readStep } from './readStep';
 import { renderStep } from './renderStep';
 import { SCRATCH_FOLDER } from './scratch';
-import { discardFiles } from './storeFiles';
 
 export interface PageQueue {
   /** Starts no further step until the returned function is called. */

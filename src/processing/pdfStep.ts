@@ -2,25 +2,16 @@ import { onGpu } from '@/async/onGpu';
 import { yieldToScreen } from '@/async/yieldToScreen';
 import { listAnnotations } from '@/db/annotations';
 import { getDocument, updateDocument } from '@/db/documents';
-import { advancePage, ocrStateOf, type Step } from '@/db/pageQueue';
+import { ocrStateOf, type Step } from '@/db/pageQueue';
 import { listPages } from '@/db/pages';
 import { flattenPage } from '@/export/flattenPage';
+import { redoLostImages } from '@/library/redoLostImages';
 import type { Page } from '@/model/page';
 import { documentFilePath, documentFolder } from '@/model/paths';
 import { readStoredPdfPage } from '@/pdf/storedPdfPage';
 import { writePdf, type PdfPage } from '@/pdf/writePdf';
-import type { Files } from '@/services/Files';
-
 import type { QueueContext } from './QueueContext';
 import { storeFiles } from './storeFiles';
-
-async function findPageWithLostImage(files: Files, pages: Page[]): Promise<Page | null> {
-  for (const page of pages) {
-    const path = page.processedImagePath;
-    if (path !== null && (await files.size(path)) === null) return page;
-  }
-  return null;
-}
 
 /** A page that could not be rendered has no image, and is left out. */
 async function flattenPages({ db, services }: QueueContext, pages: Page[]): Promise<PdfPage[]> {
@@ -37,18 +28,11 @@ async function flattenPages({ db, services }: QueueContext, pages: Page[]): Prom
 /** Writes the document's own PDF: every page with its annotations, and no watermark. */
 export async function pdfStep(context: QueueContext, { documentId }: Step): Promise<void> {
   const { db } = context;
-  const { files, clock, lifecycle, newId } = context.services;
+  const { files, lifecycle, newId } = context.services;
   const document = await getDocument(db, documentId);
-  if (!document) return;
+  if (!document || (await redoLostImages(context, documentId))) return;
+
   const pages = await listPages(db, documentId);
-
-  const damaged = await findPageWithLostImage(files, pages);
-  if (damaged) {
-    const changes: Partial<Page> = { stage: 'toRender', processedImagePath: null };
-    await db.write((transaction) => advancePage(transaction, damaged, changes, clock.now()));
-    return;
-  }
-
   const options = { title: document.title, watermark: false };
   const flattened = await onGpu(lifecycle, () => flattenPages(context, pages));
   const bytes = await writePdf(flattened, options);

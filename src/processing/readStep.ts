@@ -7,11 +7,12 @@ import { noteTurned, wasTurned } from '@/db/turnedPhotos';
 import { fileByWords } from '@/library/fileByWords';
 import type { OcrBlock, Page } from '@/model/page';
 import { joinWords } from '@/rules/text/textLines';
+import { discardFiles } from '@/services/Files';
 import type { QueueContext } from './QueueContext';
 import { readText, wordsAsThePageLies, type PageText } from './reading/readText';
 import { renderFromOriginal } from './renderStep';
 import { evenlyLitPath } from './scratch';
-import { discardFiles, storeFiles } from './storeFiles';
+import { storeFiles } from './storeFiles';
 
 /** A rotation that the user chose stands, and marks would no longer lie where they were drawn. */
 async function mayTurn(reader: Reader, page: Page): Promise<boolean> {

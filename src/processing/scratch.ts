@@ -1,3 +1,5 @@
+import { fileNameOf } from '@/model/paths';
+
 /** The folder of the cache that holds images while they wait for text recognition. */
 export const SCRATCH_FOLDER = 'reading';
 
@@ -6,6 +8,5 @@ export const SCRATCH_FOLDER = 'reading';
  * never changed, so it cannot be taken for that of another crop.
  */
 export function evenlyLitPath(processedImagePath: string): string {
-  const fileName = processedImagePath.slice(processedImagePath.lastIndexOf('/') + 1);
-  return `${SCRATCH_FOLDER}/${fileName}.jpg`;
+  return `${SCRATCH_FOLDER}/${fileNameOf(processedImagePath)}.jpg`;
 }

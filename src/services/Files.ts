@@ -17,3 +17,8 @@ export interface Files {
   /** Removes a file or a whole folder. A missing one is no error. */
   remove(path: string): Promise<void>;
 }
+
+/** A file that cannot be removed now is swept later, so that is no reason to fail. */
+export async function discardFiles(files: Files, paths: string[]): Promise<void> {
+  for (const path of paths) await files.remove(path).catch(() => {});
+}

@@ -1,11 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { requeuePages } from '@/db/pageQueue';
+import { redoLostImages } from '@/library/redoLostImages';
 import type { PageStage } from '@/model/page';
 import { startPageQueue, type PageQueue } from '@/processing/pageQueue';
 import type { QueueContext } from '@/processing/QueueContext';
 import { errorMessage, isDiskFull } from '@/rules/errorMessage';
-
 import type { Core } from './Core';
 
 /** The page queue finds its work in the database, and wakes on every change to it. */
@@ -20,6 +19,7 @@ export interface ProcessingState extends Pick<PageQueue, 'hold' | 'whenIdle'> {
   retry(documentId: string): Promise<void>;
   /** Reads every page again, with today's languages. */
   rerunOcr(documentId: string): Promise<void>;
+  redoLostImages(documentId: string): Promise<boolean>;
 }
 
 const FAILED_STAGES: PageStage[] = ['renderFailed', 'readFailed'];
@@ -71,6 +71,7 @@ export function createProcessingStore(core: Core): StoreApi<ProcessingState> {
       whenIdle: queue.whenIdle,
       retry: (documentId) => requeue(documentId, FAILED_STAGES),
       rerunOcr: (documentId) => requeue(documentId, [...FAILED_STAGES, 'done']),
+      redoLostImages: (documentId) => redoLostImages(context, documentId),
     };
   });
 }

@@ -10,7 +10,7 @@ import { DAY, HOUR } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import { annotate, penStroke, textBox } from '../support/marks';
 import { blackShare, readExport } from '../support/pdf/exportedPdf';
-import { openTestApp, type TestApp } from '../support/testApp';
+import { openTestApp, settle, type TestApp } from '../support/testApp';
 
 const CARD_PAGE = 'Card 4111 1111 1111 1111 accepted';
 const MASKED = { masking: UNCHANGED_MASKING };
@@ -150,6 +150,35 @@ test('a drawn mask is not trusted once its page has been cropped anew', async ()
   await expect(start(document, { masking })).rejects.toThrow(
     'Page 1 changed after you drew on it.',
   );
+});
+
+describe.each([
+  ['gone', (path: string) => app.services.files.remove(path)],
+  ['empty', (path: string) => app.services.files.write(path, new Uint8Array())],
+])('when a finished image is %s', (_, spoil) => {
+  async function addSpoiledDocument(): Promise<ScanDocument> {
+    app = await openTestApp({ pro: true });
+    const document = await addDocument(app, { texts: ['One', 'Two'] });
+    await settle(app);
+    const [, second] = await listPages(app.db, document.id);
+    await spoil(second.processedImagePath!);
+    return document;
+  }
+
+  test('the export says that the page is being prepared', async () => {
+    const document = await addSpoiledDocument();
+
+    await expect(start(document)).rejects.toThrow('Page 2 is still being prepared.');
+  });
+
+  test('the page is made again from its photo, for the next try', async () => {
+    const document = await addSpoiledDocument();
+
+    await start(document).catch(() => {});
+    await settle(app);
+
+    expect((await exported(document)).pages[1].images).toHaveLength(1);
+  });
 });
 
 test('more than 200 pages are refused', async () => {

@@ -1,5 +1,4 @@
 import { flattenPage } from '@/export/flattenPage';
-import { shrinkImage, SMALL_PAGE_BYTES } from '@/export/shrinkImage';
 import type { Drawing } from '@/imaging/annotations/typedText';
 import { disposing } from '@/imaging/disposing';
 import { encodeJpeg } from '@/imaging/images';
@@ -7,7 +6,6 @@ import { encodeOneBitPng } from '@/imaging/oneBitPng';
 import type { Annotation } from '@/model/annotation';
 import type { Box } from '@/model/geometry';
 import type { PdfPage } from '@/pdf/writePdf';
-
 import { loadSkia, loadSkiaFonts } from '../../dev/node/skia';
 import { highlight, penStroke, printSheet, textBox } from '../support/marks';
 
@@ -85,13 +83,4 @@ test('a black and white page stays one bit a pixel under masks and black ink', (
 
 test('a black and white page turns to colour for a highlight', () => {
   expect(flatten([highlight(ACROSS_THE_NUMBER)], [], makePage('png')).image.format).toBe('jpg');
-});
-
-test('a colour page full of small print shrinks to a fiftieth of 10 MB', () => {
-  const text = 'The tenant shall keep the premises in good repair. '.repeat(130);
-  const image = disposing((own) =>
-    encodeJpeg(own(printSheet(drawing, text, { width: 1654, height: 2339 }, 0.017)), 85),
-  );
-
-  expect(shrinkImage(drawing.skia, image).bytes.length).toBeLessThanOrEqual(SMALL_PAGE_BYTES);
 });

@@ -19,7 +19,7 @@ function scaleToFit({ bytes }: EncodedImage): number {
 }
 
 /** The best version of a page that fits. A one-bit page is small already, and a JPEG would be larger. */
-export function shrinkImage(skia: SkiaApi, image: EncodedImage): EncodedImage {
+export function compressImage(skia: SkiaApi, image: EncodedImage): EncodedImage {
   const fits = ({ bytes }: EncodedImage) => bytes.length <= SMALL_PAGE_BYTES;
   if (image.format === 'png' || fits(image)) return image;
 
