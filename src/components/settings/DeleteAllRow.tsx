@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 
 import { ChoiceRow, Dialog, DialogButtons, Row, Text } from '@/components/ui';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMessages } from '@/hooks/useMessages';
@@ -22,6 +23,9 @@ function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onC
       notify('All data was deleted.');
     },
   });
+
+  const failure = deletion.error ? errorMessage(deletion.error) : null;
+  useAnnouncement(failure);
 
   // Once it has begun it cannot be called off, and closing would make it seem so.
   function cancel(): void {
@@ -43,9 +47,9 @@ function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onC
           onPress={() => setCloudToo(!cloudToo)}
         />
       )}
-      {deletion.error && (
+      {failure && (
         <Text variant="supporting" colour="danger" role="alert">
-          {errorMessage(deletion.error)}
+          {failure}
         </Text>
       )}
       <DialogButtons
