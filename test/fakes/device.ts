@@ -1,15 +1,6 @@
 import type { Biometrics } from '@/services/Biometrics';
 import type { Display } from '@/services/Display';
-import type { KeyValueStore } from '@/services/KeyValueStore';
 import type { Sharing } from '@/services/Sharing';
-
-export function createFakeKeyValueStore(): KeyValueStore {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-  };
-}
 
 export function createFakeBiometrics(): jest.Mocked<Biometrics> {
   return {

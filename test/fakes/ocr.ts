@@ -1,27 +1,6 @@
-/// <reference types="jest" />
 import { LANGUAGES } from '@/model/language';
-import type { OcrEngine, RecognisedWord } from '@/services/OcrEngine';
-
-const MARGIN = 0.08;
-const LETTER_WIDTH = 0.016;
-const LINE_HEIGHT = 0.02;
-
-/** Sets text from the top left of a page, as a typewriter would. */
-export function layOutWords(text: string): RecognisedWord[] {
-  return text.split('\n').flatMap((row, line) =>
-    [...row.matchAll(/\S+/g)].map((match) => ({
-      text: match[0],
-      line,
-      confidence: 0.95,
-      box: {
-        x: MARGIN + match.index * LETTER_WIDTH,
-        y: MARGIN + line * 2 * LINE_HEIGHT,
-        w: match[0].length * LETTER_WIDTH,
-        h: LINE_HEIGHT,
-      },
-    })),
-  );
-}
+import type { OcrEngine } from '@/services/OcrEngine';
+import { layOutWords } from '../support/words';
 
 /** Reads `text` on every page, or fails. */
 export interface FakeOcr extends jest.Mocked<OcrEngine> {

@@ -5,8 +5,8 @@ import type { SkiaApi } from '@/imaging/skia';
 import type { OcrBlock } from '@/model/page';
 import { writePdf } from '@/pdf/writePdf';
 import { loadSkia } from '../../dev/node/skia';
-import { layOutWords } from '../fakes/ocr';
 import { readPdf } from '../support/pdf/readPdf';
+import { fromTheRight, storedWords } from '../support/words';
 
 const PRO = { title: 'Lease', watermark: false };
 const FREE = { title: 'Lease', watermark: true };
@@ -29,14 +29,6 @@ function makeImage(format: 'jpg' | 'png' = 'jpg'): EncodedImage {
   });
 }
 
-function wordsOf(text: string): OcrBlock[] {
-  return layOutWords(text).map(({ confidence, ...word }) => ({ ...word, lang: 'en' }));
-}
-
-function fromTheRight(words: OcrBlock[]): OcrBlock[] {
-  return words.map((word) => ({ ...word, box: { ...word.box, x: 1 - word.box.x - word.box.w } }));
-}
-
 async function readBack(words: OcrBlock[], options = PRO) {
   return readPdf(await writePdf([{ image: makeImage(), words }], options)).pages[0];
 }
@@ -50,13 +42,13 @@ describe('the text layer', () => {
     ['characters beyond 16 bits', '𠮷野家'],
     ['PDF syntax', ') Tj ET \\ <00> (endstream'],
   ])('gives back %s as it was read', async (_, text) => {
-    expect((await readBack(wordsOf(text))).text).toBe(text);
+    expect((await readBack(storedWords(text))).text).toBe(text);
   });
 
   test('gives back Arabic in reading order', async () => {
     const text = 'عقد إيجار شقة\nرقم 2041 في القاهرة';
 
-    expect((await readBack(fromTheRight(wordsOf(text)))).text).toBe(text);
+    expect((await readBack(fromTheRight(storedWords(text)))).text).toBe(text);
   });
 
   test('puts no spaces between Chinese or Japanese words', async () => {
@@ -106,7 +98,7 @@ describe('the text layer', () => {
   test('keeps each page’s words on that page, and none on an unread one', async () => {
     const pages = ['first', '', 'third'].map((text) => ({
       image: makeImage(),
-      words: wordsOf(text),
+      words: storedWords(text),
     }));
 
     const pdf = readPdf(await writePdf(pages, PRO));

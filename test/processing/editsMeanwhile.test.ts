@@ -1,9 +1,8 @@
 import { deleteDocument } from '@/db/documents';
 import { listPages, replacePages } from '@/db/pages';
 import { documentFolder } from '@/model/paths';
-
-import { layOutWords } from '../fakes/ocr';
 import { openTestApp, type TestApp } from '../support/testApp';
+import { layOutWords } from '../support/words';
 import {
   afterNextWrite,
   drawOn,

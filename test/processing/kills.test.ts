@@ -2,10 +2,9 @@ import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
 import { openApp } from '@/store/openApp';
-
-import { layOutWords } from '../fakes/ocr';
 import { killAtWrite } from '../support/killAtWrite';
 import { launch, openTestApp, settle, type TestApp } from '../support/testApp';
+import { layOutWords } from '../support/words';
 import { editPage, expectNoStrayFiles, saveScan, stagesOf } from './savedScan';
 
 const TEXT = 'Tulips arrive on Monday morning';

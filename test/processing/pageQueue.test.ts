@@ -1,10 +1,9 @@
 import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { readUri } from '../../dev/node/files';
-import { layOutWords } from '../fakes/ocr';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
+import { layOutWords } from '../support/words';
 import {
   afterNextWrite,
   drawOn,

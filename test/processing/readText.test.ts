@@ -13,8 +13,9 @@ import type { OcrEngine, RecognisedWord } from '@/services/OcrEngine';
 import { createNodeFiles } from '../../dev/node/files';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { loadSkia } from '../../dev/node/skia';
-import { createFakeOcr, layOutWords } from '../fakes/ocr';
+import { createFakeOcr } from '../fakes/ocr';
 import { makeTemporaryFolder } from '../support/cleanUp';
+import { fromTheRight, layOutWords } from '../support/words';
 
 const FONT_FILE = join(__dirname, '../../assets/fonts/Inter-Regular.ttf');
 const TEXT = [
@@ -124,9 +125,7 @@ describe('with an engine that reads at any angle, as Vision does', () => {
     ['text', 'عقد إيجار شقة رقم 2041 في القاهرة'],
     ['table of numbers', 'كشف حساب\n10 20 30 40\n50 60 70 80'],
   ])('an Arabic %s that runs from right to left is upright', async (_, text) => {
-    const words = layOutWords(text).map((word) => {
-      return { ...word, box: { ...word.box, x: 1 - word.box.x - word.box.w } };
-    });
+    const words = fromTheRight(layOutWords(text));
 
     expect((await read(engineReading(words))).turn).toBe(0);
   });

@@ -1,9 +1,8 @@
-import { replaceAnnotations } from '@/db/annotations';
 import { editDocument, getDocument, type DocumentChanges } from '@/db/documents';
 import { listPages, replacePages, updatePage } from '@/db/pages';
-import type { Annotation } from '@/model/annotation';
 import type { Page } from '@/model/page';
 import { addDocument } from '../support/addDocument';
+import { annotate, penStroke } from '../support/marks';
 import { readPdf } from '../support/pdf/readPdf';
 import type { TestApp } from '../support/testApp';
 
@@ -60,24 +59,8 @@ export function editPage(app: TestApp, page: Page, changes: Partial<Page>): Prom
 
 /** Draws a thick black line across the middle of a page. */
 export function drawOn(app: TestApp, page: Page): Promise<void> {
-  const now = app.services.clock.now();
-  const line: Annotation = {
-    id: app.services.newId(),
-    pageId: page.id,
-    kind: 'ink',
-    points: [0.1, 0.5, 0.9, 0.5],
-    rect: null,
-    color: '#000000',
-    strokeWidth: 0.1,
-    text: null,
-    signatureId: null,
-    signatureStrokes: null,
-    createdAt: now,
-  };
-  return app.db.write(async (transaction) => {
-    await replaceAnnotations(transaction, page.id, [line]);
-    await editDocument(transaction, page.documentId, now, { pdfPath: null });
-  });
+  const line = penStroke([0.1, 0.5, 0.9, 0.5], { strokeWidth: 0.1 });
+  return annotate(app, { id: page.documentId, pageIds: [page.id] }, [line]);
 }
 
 /** Does something just after the queue has written its next file of this kind. */

@@ -1,8 +1,7 @@
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
-
-import { layOutWords } from '../fakes/ocr';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
+import { layOutWords } from '../support/words';
 import {
   afterNextWrite,
   drawOn,

@@ -1,9 +1,8 @@
-import { createFakeKeyValueStore } from '../fakes/device';
+import { createFakeKeyValueStore } from '../fakes/keyValueStore';
 import { openTestApp, restart } from '../support/testApp';
 
 async function openWithStoredSettings(json: string) {
-  const preferences = createFakeKeyValueStore();
-  await preferences.setItem('settings', json);
+  const preferences = createFakeKeyValueStore({ settings: json });
   const app = await openTestApp({ preferences });
   return app.settingsStore.getState();
 }

@@ -6,7 +6,7 @@ import { paintImage } from '@/imaging/images';
 import type { Annotation, Signature } from '@/model/annotation';
 import type { ScanDocument } from '@/model/document';
 import type { Size } from '@/model/geometry';
-import { NO_CONTENT } from '@/rules/marks/marks';
+import { NO_CONTENT, signatureMark } from '@/rules/marks/marks';
 import type { Core } from '@/store/Core';
 
 function mark(fields: Pick<Annotation, 'kind'> & Partial<Annotation>): Annotation {
@@ -28,6 +28,11 @@ export function textBox(text: string, fields: Partial<Annotation> = {}): Annotat
 
 export function zigzagSignature(createdAt = 0): Signature {
   return { id: randomUUID(), strokes: [[0, 30, 15, 0, 30, 30, 45, 0, 60, 30]], createdAt };
+}
+
+/** Near the foot of an upright page. */
+export function placedSignature(signature: Signature): Annotation {
+  return mark(signatureMark(signature, '#000000', { x: 0.5, y: 0.8 }, { width: 3, height: 4 }));
 }
 
 /** Puts marks on a document's first page. */

@@ -1,8 +1,6 @@
 import fc from 'fast-check';
-
 import { findMaskRegions } from '@/rules/masks/findMaskRegions';
-
-import { layOutWords } from '../../fakes/ocr';
+import { layOutWords } from '../../support/words';
 
 const SEEDED = { seed: 8, numRuns: 300 };
 
