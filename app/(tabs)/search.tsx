@@ -2,9 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { ListRow } from '@/components/library/ListCard';
 import { SearchResults } from '@/components/search/SearchResults';
-import { EmptyState, Field, LargeHeader, Screen } from '@/components/ui';
+import { EmptyState, Field, LargeHeader, ListRow, Screen } from '@/components/ui';
 
 /** Keeps a pasted page from holding up the database. */
 const MAX_QUERY_LENGTH = 200;

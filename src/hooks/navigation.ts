@@ -7,6 +7,11 @@ export function openPaywall(reason?: Allowance): void {
   router.navigate({ pathname: '/paywall', params: { reason } });
 }
 
+/** Several documents are shared as one PDF, in this order. */
+export function openShare(documentIds: string[]): void {
+  router.navigate({ pathname: '/share', params: { ids: documentIds.join() } });
+}
+
 /** A screen that was opened by a link may have nothing behind it. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

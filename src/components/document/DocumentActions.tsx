@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { DialogRequest } from '@/components/library/DocumentDialog';
-import { openShare } from '@/components/library/openShare';
 import { ActionTile } from '@/components/ui';
+import { openShare } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { space, useColours } from '@/theme';

@@ -1,5 +1,4 @@
-import { ListRow } from '@/components/library/ListCard';
-import { Banner, ProgressBar, Text } from '@/components/ui';
+import { Banner, ListRow, ProgressBar, Text } from '@/components/ui';
 import type { ShownPage } from '@/db/pages';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';

@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { LIST_PROPS, ListRow } from '@/components/ui';
 import type { Card, Shelf } from '@/db/cards';
 
 import { DocumentCard } from './DocumentCard';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryBanners } from './LibraryBanners';
-import { LIST_PROPS, ListRow } from './ListCard';
 import type { Selection } from './useSelection';
 
 interface CardListProps {

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 
-import { Icon, IconButton, Text } from '@/components/ui';
+import { Icon, IconButton, ListCard, Text } from '@/components/ui';
 import type { Card } from '@/db/cards';
+import { useDateLabel } from '@/hooks/useDateLabel';
 import { useVisibility } from '@/hooks/useVisibility';
 import { countOf } from '@/rules/plural';
 import { daysUntilHidden } from '@/rules/visibility';
 
-import { dateLabel } from './dateLabel';
 import { Filing } from './Filing';
-import { ListCard } from './ListCard';
 import { Thumbnail } from './Thumbnail';
 import type { Selection } from './useSelection';
 
@@ -24,6 +23,7 @@ function Tick({ checked }: { checked: boolean }) {
 }
 
 export function DocumentCard({ card, selection, onMenu }: DocumentCardProps) {
+  const dateLabel = useDateLabel();
   const daysLeft = daysUntilHidden(card.createdAt, useVisibility());
   const warning = daysLeft === null ? null : `Hidden in ${countOf(daysLeft, 'day')} without Pro`;
   const facts = [countOf(card.pageCount, 'page'), dateLabel(card.createdAt)];

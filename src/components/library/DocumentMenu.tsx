@@ -1,9 +1,8 @@
 import { Row, Sheet } from '@/components/ui';
 import type { Card } from '@/db/cards';
+import { openShare } from '@/hooks/navigation';
+import { useDateLabel } from '@/hooks/useDateLabel';
 import { useTrashDocuments } from '@/hooks/useTrashDocuments';
-
-import { dateLabel } from './dateLabel';
-import { openShare } from './openShare';
 
 interface DocumentMenuProps {
   card: Card;
@@ -12,6 +11,7 @@ interface DocumentMenuProps {
 }
 
 export function DocumentMenu({ card, onChoose, onClose }: DocumentMenuProps) {
+  const dateLabel = useDateLabel();
   const trashDocuments = useTrashDocuments();
 
   function closeAndRun(action: (ids: string[]) => unknown): void {

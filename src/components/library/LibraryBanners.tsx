@@ -2,15 +2,13 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { ResumeScanBanner } from '@/components/review/ResumeScanBanner';
-import { Banner } from '@/components/ui';
+import { Banner, ListRow } from '@/components/ui';
 import { listTrash } from '@/db/trash';
 import { openPaywall } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useVisibleQuery } from '@/hooks/useVisibility';
 import { countOf } from '@/rules/plural';
 import { isOverdue } from '@/rules/trash';
-
-import { ListRow } from './ListCard';
 
 function KeptDocumentsBanner({ count }: { count: number }) {
   return (

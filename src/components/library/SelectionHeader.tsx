@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ActionTile, BandHeader, IconButton, Text } from '@/components/ui';
+import { openShare } from '@/hooks/navigation';
 import { useTrashDocuments } from '@/hooks/useTrashDocuments';
 import { contentColumn, space } from '@/theme';
 
 import type { DialogRequest } from './DocumentDialog';
-import { openShare } from './openShare';
 import type { Selection } from './useSelection';
 
 interface SelectionHeaderProps {

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { Text as NativeText } from 'react-native';
-import { dateLabel } from '@/components/library/dateLabel';
-import { ListCard } from '@/components/library/ListCard';
 import { Thumbnail } from '@/components/library/Thumbnail';
-import { Text } from '@/components/ui';
+import { ListCard, Text } from '@/components/ui';
+import { useDateLabel } from '@/hooks/useDateLabel';
 import type { SearchResult } from '@/library/search';
 import type { Snippet } from '@/rules/text/snippet';
 import { MATCH_HIGHLIGHT } from '@/theme/libraryColours';
@@ -20,6 +19,7 @@ function Highlighted({ snippet: { before, match, after } }: { snippet: Snippet }
 }
 
 export function ResultCard({ result }: { result: SearchResult }) {
+  const dateLabel = useDateLabel();
   const { id, title, inTitle, inTag, inText, pageId, pageNumber } = result;
   const excerpt = inText ?? (inTag && { ...inTag, before: `Tag: ${inTag.before}` });
   const spokenExcerpt = excerpt && excerpt.before + excerpt.match + excerpt.after;

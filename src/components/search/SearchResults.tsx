@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 
-import { LIST_PROPS, ListRow } from '@/components/library/ListCard';
-import { EmptyState, Loaded, SectionTitle } from '@/components/ui';
+import { EmptyState, LIST_PROPS, ListRow, Loaded, SectionTitle } from '@/components/ui';
 import { useGrowingLimit } from '@/hooks/useGrowingLimit';
 import { usePlan } from '@/hooks/usePlan';
 import { useHasLockedVault, useVisibleQuery } from '@/hooks/useVisibility';

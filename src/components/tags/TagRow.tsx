@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { ListCard } from '@/components/library/ListCard';
-import { IconButton, PromptDialog, Text } from '@/components/ui';
+import { IconButton, ListCard, PromptDialog, Text } from '@/components/ui';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLibraryActions } from '@/hooks/useLibrary';
 import { useMessages } from '@/hooks/useMessages';

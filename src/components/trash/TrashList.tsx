@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { LIST_PROPS, ListRow } from '@/components/library/ListCard';
-import { Button, Text } from '@/components/ui';
+import { Button, LIST_PROPS, ListRow, Text } from '@/components/ui';
 import type { TrashCard } from '@/db/trash';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLibraryActions } from '@/hooks/useLibrary';

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CardFrame } from '@/components/library/ListCard';
 import { Thumbnail } from '@/components/library/Thumbnail';
-import { Button, Text } from '@/components/ui';
+import { Button, CardFrame, Text } from '@/components/ui';
 import type { TrashCard } from '@/db/trash';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';

@@ -11,6 +11,8 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { LightStatusBar } from './LightStatusBar';
+export { CardFrame, ListCard } from './ListCard';
+export { LIST_PROPS, ListRow } from './ListRow';
 export { Loaded, Loading } from './Loaded';
 export { OverlayHost } from './OverlayHost';
 export { labelWithPro, ProBadge } from './ProBadge';

@@ -1,13 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { EditorHeader, Field, Screen, ScrollBody, Text } from '@/components/ui';
 import { goBack } from '@/hooks/navigation';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLibraryActions } from '@/hooks/useLibrary';
-import { useMessages } from '@/hooks/useMessages';
 import type { VaultForm } from '@/library/vaults';
 import type { Vault } from '@/model/vault';
 import { NameError } from '@/rules/names';
@@ -19,34 +17,21 @@ import { DEFAULT_VAULT_ICON } from './vaultIcons';
 
 const BLANK_FORM: VaultForm = { name: '', icon: DEFAULT_VAULT_ICON, locked: false };
 
-function useAskBeforeLeaving(hasChanges: boolean): void {
-  const navigation = useNavigation();
-  const { confirm } = useMessages();
-
-  usePreventRemove(hasChanges, async ({ data }) => {
-    const confirmed = await confirm({
-      title: 'Discard your changes?',
-      message: 'They have not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-    if (confirmed) navigation.dispatch(data.action);
-  });
-}
-
 /** Without a vault, it makes a new one. */
 export function VaultEditor({ vault }: { vault?: Vault }) {
   // Only what the user touched is saved, so a lock that arrives by sync meanwhile is not undone.
   const [changes, setChanges] = useState<Partial<VaultForm>>({});
-  const [finished, setFinished] = useState(false);
   const { createVault, changeVault } = useLibraryActions();
   const attempt = useAttempt();
   const form = { ...(vault ?? BLANK_FORM), ...changes };
+  const leave = useDiscardGuard(Object.keys(changes).length > 0, {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+  });
 
   const saving = useMutation({
     mutationFn: async () => (vault ? changeVault(vault.id, changes) : createVault(form)),
-    onSuccess: () => setFinished(true),
+    onSuccess: leave,
   });
 
   async function save(): Promise<void> {
@@ -57,11 +42,6 @@ export function VaultEditor({ vault }: { vault?: Vault }) {
       if (!(error instanceof NameError)) throw error;
     }
   }
-
-  useAskBeforeLeaving(Object.keys(changes).length > 0 && !finished);
-  useEffect(() => {
-    if (finished) goBack();
-  }, [finished]);
 
   return (
     <Screen>
@@ -90,9 +70,7 @@ export function VaultEditor({ vault }: { vault?: Vault }) {
             New scans can file themselves here, so this vault cannot be deleted.
           </Text>
         )}
-        {vault?.preset === false && (
-          <DeleteVaultRow vault={vault} onDeleted={() => setFinished(true)} />
-        )}
+        {vault?.preset === false && <DeleteVaultRow vault={vault} onDeleted={leave} />}
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
-import { ListCard } from '@/components/library/ListCard';
-import { IconButton, IconTile, Text } from '@/components/ui';
+import { IconButton, IconTile, ListCard, Text } from '@/components/ui';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLibraryActions } from '@/hooks/useLibrary';
 import { useVisibility } from '@/hooks/useVisibility';

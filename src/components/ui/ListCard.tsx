@@ -1,21 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Tappable, type TappableProps } from '@/components/ui/Tappable';
-import { contentColumn, LIST_FOOT, radius, space, useColours } from '@/theme';
+import { radius, space, useColours } from '@/theme';
 
-/** What the FlashLists of cards have in common. */
-export const LIST_PROPS = {
-  contentContainerStyle: { paddingBottom: LIST_FOOT },
-  // Left on, it would keep a new first row out of sight above the old one.
-  maintainVisibleContentPosition: { disabled: true },
-  onEndReachedThreshold: 1,
-};
-
-/** The gutters around one row of a list, which a tablet does not stretch. */
-export function ListRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
-}
+import { Tappable, type TappableProps } from './Tappable';
 
 export function CardFrame({ children }: { children: ReactNode }) {
   const { card, divider } = useColours();
@@ -35,7 +23,7 @@ interface ListCardProps extends Omit<TappableProps, 'children' | 'style'> {
 export function ListCard({ leading, trailing, children, ...control }: ListCardProps) {
   return (
     <CardFrame>
-      <Tappable {...control} style={styles.main}>
+      <Tappable {...control} style={[styles.main, trailing !== undefined && styles.beforeTrailing]}>
         {leading}
         <View style={styles.lines}>{children}</View>
       </Tappable>
@@ -45,7 +33,6 @@ export function ListCard({ leading, trailing, children, ...control }: ListCardPr
 }
 
 const styles = StyleSheet.create({
-  row: { ...contentColumn, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   frame: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.tile },
   main: {
     flex: 1,
@@ -53,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
-    paddingRight: space.xs,
   },
+  beforeTrailing: { paddingRight: 0 },
   lines: { flex: 1, gap: space.xs },
 });
