@@ -1,15 +1,18 @@
 import type { Database } from '@/db/Database';
 import { getDocument } from '@/db/documents';
-import { isEdit, type Draft } from '@/model/draft';
+import { deleteDraft } from '@/db/draft';
+import { isEdit } from '@/model/draft';
 import type { Services } from '@/services/Services';
-
 import { hasUnsavedWork } from './draftChanges';
 import type { DraftKeeper } from './draftKeeper';
 import { sweepOrphans } from './sweepOrphans';
 
-async function isWorthResuming(db: Database, draft: Draft): Promise<boolean> {
-  if (isEdit(draft) && !(await getDocument(db, draft.documentId))) return false;
-  return hasUnsavedWork(draft);
+/** Changes to a purged document could never be saved, and would stand in the way of new scans. */
+export async function endEditOfPurgedDocument(db: Database, keeper: DraftKeeper): Promise<void> {
+  const draft = keeper.current();
+  if (!draft || !isEdit(draft)) return;
+  const isPurged = (await getDocument(db, draft.documentId)) === null;
+  if (isPurged && keeper.current()?.id === draft.id) await keeper.end();
 }
 
 /** At launch, clears away what a kill left half done. Every counted page stays. */
@@ -19,7 +22,10 @@ export async function recoverDraft(
   { files, photos }: Pick<Services, 'files' | 'photos'>,
 ): Promise<void> {
   const draft = keeper.current();
-  if (draft && !(await isWorthResuming(db, draft))) await keeper.end();
+  // The row of a damaged draft would keep its document from sync.
+  if (!draft) await db.writeQuietly(deleteDraft);
+  else if (!hasUnsavedWork(draft)) await keeper.end();
+  await endEditOfPurgedDocument(db, keeper);
   await photos.releaseAll();
   await sweepOrphans(db, files, keeper.current());
 }

@@ -1,10 +1,10 @@
 import { intlFormat } from 'date-fns/intlFormat';
-
 import { replaceAnnotations } from '@/db/annotations';
 import type { Transaction } from '@/db/Database';
-import { editDocument, putDocument } from '@/db/documents';
-import { ocrStateOf } from '@/db/pageQueue';
+import { putDocument } from '@/db/documents';
+import { notePagesChanged } from '@/db/pageQueue';
 import { listPages, replacePages } from '@/db/pages';
+import { noteTurned } from '@/db/turnedPages';
 import { addUnchargedScan } from '@/db/unchargedScans';
 import { listVaults } from '@/db/vaults';
 import { hasNewPhotos, isEdit, type Draft, type DraftPage } from '@/model/draft';
@@ -12,11 +12,11 @@ import { FULL_FRAME } from '@/model/geometry';
 import type { Page } from '@/model/page';
 import { UserError } from '@/model/UserError';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+import { isLost, type Files } from '@/services/Files';
 import type { Services } from '@/services/Services';
-
 import { hasUnsavedWork, isChanged, isReshaped, recipeChanges } from './draftChanges';
 
-type Surroundings = Pick<Services, 'clock' | 'locale'>;
+type Surroundings = Pick<Services, 'clock' | 'files' | 'locale'>;
 
 const UNRENDERED = {
   stage: 'toRender',
@@ -75,21 +75,33 @@ function applyEdits(draft: Draft, stored: Page[]): Page[] {
   return [...edited, ...arrived];
 }
 
-async function storeEdits(transaction: Transaction, draft: Draft, { clock }: Surroundings) {
+/** A changed page gives up its finished image, which only its photo can replace. */
+async function requirePhotos({ pages }: Draft, files: Files): Promise<void> {
+  for (const [index, page] of pages.entries()) {
+    if (isChanged(page) && (await isLost(files, page.photoPath))) {
+      throw new UserError(
+        `The photo of page ${index + 1} is missing. Retake it, or leave that page as it was.`,
+      );
+    }
+  }
+}
+
+async function storeEdits(transaction: Transaction, draft: Draft, { clock, files }: Surroundings) {
   const stored = await listPages(transaction, draft.documentId);
   const pages = applyEdits(draft, stored);
   if (stored.length === 0 || pages.length === 0) {
     throw new UserError('These pages have been deleted, so the changes cannot be saved.');
   }
+  await requirePhotos(draft, files);
 
   await replacePages(transaction, draft.documentId, pages);
   for (const page of draft.pages.filter(isReshaped)) {
     await replaceAnnotations(transaction, page.id, []);
   }
-  await editDocument(transaction, draft.documentId, clock.now(), {
-    pdfPath: null,
-    ocrState: await ocrStateOf(transaction, draft.documentId),
-  });
+  for (const page of draft.pages) {
+    if ('rotation' in recipeChanges(page)) await noteTurned(transaction, page.id);
+  }
+  await notePagesChanged(transaction, draft.documentId, clock.now());
 }
 
 /** Save's one transaction. The page queue finds the new and changed pages, and takes it from there. */

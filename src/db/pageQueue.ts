@@ -62,7 +62,7 @@ export async function ocrStateOf(
   return stages.every((stage) => stage === 'done') ? 'done' : 'failed';
 }
 
-async function notePagesChanged(transaction: Transaction, documentId: string, now: number) {
+export async function notePagesChanged(transaction: Transaction, documentId: string, now: number) {
   const ocrState = await ocrStateOf(transaction, documentId);
   await editDocument(transaction, documentId, now, { ocrState, pdfPath: null });
 }

@@ -1,14 +1,8 @@
 import type { Database } from '@/db/Database';
 import { requeueImage } from '@/db/pageQueue';
 import { listShownPages } from '@/db/pages';
-import type { Files } from '@/services/Files';
+import { isLost } from '@/services/Files';
 import type { Services } from '@/services/Services';
-
-/** A phone that loses power can leave a file empty, although its row was stored. */
-export async function isLost(files: Files, path: string): Promise<boolean> {
-  const size = await files.size(path);
-  return size === null || size === 0;
-}
 
 /** Has the page queue make lost images again from their photos. Says whether there were any. */
 export async function redoLostImages(

@@ -3,7 +3,7 @@ import { listAnnotations } from '@/db/annotations';
 import type { Reader } from '@/db/Database';
 import { getDocument } from '@/db/documents';
 import { advancePage } from '@/db/pageQueue';
-import { noteTurned, wasTurned } from '@/db/turnedPhotos';
+import { noteTurned, wasTurned } from '@/db/turnedPages';
 import { fileByWords } from '@/library/fileByWords';
 import type { OcrBlock, Page } from '@/model/page';
 import { joinWords } from '@/rules/text/textLines';
@@ -16,7 +16,7 @@ import { storeFiles } from './storeFiles';
 
 /** A rotation that the user chose stands, and marks would no longer lie where they were drawn. */
 async function mayTurn(reader: Reader, page: Page): Promise<boolean> {
-  const isUsersChoice = page.rotation !== 0 || (await wasTurned(reader, page));
+  const isUsersChoice = page.rotation !== 0 || (await wasTurned(reader, page.id));
   return !isUsersChoice && (await listAnnotations(reader, page.id)).length === 0;
 }
 
@@ -34,7 +34,7 @@ async function storeWords(
   const stored = await db.write(async (transaction) => {
     if (turned && !(await mayTurn(transaction, page))) return null;
     if (!(await advancePage(transaction, page, changes, now))) return null;
-    if (turned) await noteTurned(transaction, page);
+    if (turned) await noteTurned(transaction, page.id);
     const document = await getDocument(transaction, page.documentId);
     const isFirst = document?.pageIds[0] === page.id;
     return {

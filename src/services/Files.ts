@@ -22,3 +22,9 @@ export interface Files {
 export async function discardFiles(files: Files, paths: string[]): Promise<void> {
   for (const path of paths) await files.remove(path).catch(() => {});
 }
+
+/** A phone that loses power can leave a file empty, although its row was stored. */
+export async function isLost(files: Files, path: string): Promise<boolean> {
+  const size = await files.size(path);
+  return size === null || size === 0;
+}

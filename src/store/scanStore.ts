@@ -1,12 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { hasUnsavedWork } from '@/capture/draftChanges';
 import { openDraftKeeper } from '@/capture/draftKeeper';
 import { startDraftWorker, type DraftWorker } from '@/capture/draftWorker';
 import { importPhotos } from '@/capture/importPhotos';
 import { newEditDraft } from '@/capture/newDraft';
-import { recoverDraft } from '@/capture/recoverDraft';
+import { endEditOfPurgedDocument, recoverDraft } from '@/capture/recoverDraft';
 import { requireRoom } from '@/capture/scanLimits';
 import { storeAsDocument } from '@/capture/storeAsDocument';
 import { listPages } from '@/db/pages';
@@ -15,7 +14,6 @@ import { isEdit, type Draft, type Placement } from '@/model/draft';
 import { UserError } from '@/model/UserError';
 import { errorMessage } from '@/rules/errorMessage';
 import type { PickedPhoto } from '@/services/Photos';
-
 import type { Core } from './Core';
 import type { LibraryState } from './libraryStore';
 import type { LockState } from './lockStore';
@@ -47,12 +45,13 @@ export async function createScanStore(
 ): Promise<StoreApi<ScanState>> {
   const { db, services, planStore } = core;
   const { notify } = core.messageStore.getState();
+  const showFailure = (error: unknown) => notify(errorMessage(error));
 
   const keeper = await openDraftKeeper(db, services);
   // A full disk must not stop the launch. What fails now is tried again at the next one.
   await chargeSavedScans(core).catch(() => {});
   await recoverDraft(db, keeper, services).catch(() => {});
-  const worker = startDraftWorker(keeper, services, (error) => notify(errorMessage(error)));
+  const worker = startDraftWorker(keeper, services, showFailure);
 
   function add(uri: string, isUpright: boolean, placement: Placement): Promise<string> {
     const { openVaultId } = stores.libraryStore.getState();
@@ -125,6 +124,7 @@ export async function createScanStore(
   }));
 
   keeper.onChange(() => store.setState({ draft: keeper.current() }));
+  db.onChange(() => endEditOfPurgedDocument(db, keeper).catch(showFailure));
   planStore.subscribe(() => store.setState({ pageLimit: pageLimit() }));
   return store;
 }

@@ -1,7 +1,6 @@
 import { listAnnotations } from '@/db/annotations';
 import { deleteDocument, getDocument } from '@/db/documents';
 import { listPages, replacePages, updatePage } from '@/db/pages';
-
 import { addDocument } from '../support/addDocument';
 import {
   capture,
@@ -183,4 +182,26 @@ test('changes to a document that no longer exists are dropped at launch', async 
   await app.db.write((transaction) => deleteDocument(transaction, id));
 
   expect(scanOf(await restart(app)).draft).toBeNull();
+});
+
+test('changes to a document are dropped as soon as it is deleted for good', async () => {
+  const { app, scan, id, pageIds } = await editing();
+  await scan.rotate(pageIds[0]);
+
+  await app.libraryStore.getState().trashDocuments([id]);
+  await app.libraryStore.getState().purgeDocuments([id]);
+  await settle(app);
+
+  expect(scanOf(app).draft).toBeNull();
+});
+
+test('a page whose photo is lost cannot be changed, and so keeps its finished image', async () => {
+  const { app, scan, pageIds, storedPages } = await editing();
+  const before = await storedPages();
+  await app.services.files.remove(before[1].originalImagePath);
+  await scan.setFilter(pageIds, 'bw');
+
+  await expect(scan.save()).rejects.toThrow('The photo of page 2 is missing');
+
+  expect(await storedPages()).toEqual(before);
 });

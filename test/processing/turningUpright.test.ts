@@ -1,5 +1,6 @@
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
+import { scanOf } from '../support/drafts';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
 import { layOutWords } from '../support/words';
 import {
@@ -44,6 +45,19 @@ test('a page that the user turns back is not turned again', async () => {
   const { id, pages } = await processedScan(app);
 
   await editPage(app, pages[0], { rotation: 0 });
+  await settle(app);
+
+  expect((await listPages(app.db, id))[0]).toMatchObject({ rotation: 0, stage: 'done' });
+});
+
+test('a page that the user rotated, and later rotates back, is not turned', async () => {
+  const { id, pages, process } = await saveScan(app);
+  await editPage(app, pages[0], { rotation: 270 });
+  await process();
+
+  await scanOf(app).beginEdit(id);
+  await scanOf(app).rotate(pages[0].id);
+  await scanOf(app).save();
   await settle(app);
 
   expect((await listPages(app.db, id))[0]).toMatchObject({ rotation: 0, stage: 'done' });

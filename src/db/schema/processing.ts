@@ -1,9 +1,6 @@
 export const PROCESSING_TABLES = `
-  -- The photos that the page queue has turned upright, so that it never overrules the user.
-  CREATE TABLE turnedPhotos (
-    pageId TEXT PRIMARY KEY REFERENCES pages (id) ON DELETE CASCADE,
-    originalImagePath TEXT NOT NULL
-  );
+  -- The pages that were turned after Save. The page queue leaves them, so it never overrules the user.
+  CREATE TABLE turnedPages (pageId TEXT PRIMARY KEY REFERENCES pages (id) ON DELETE CASCADE);
 
   -- How many times in a row a step on a page began and never ended.
   CREATE TABLE unfinishedSteps (
