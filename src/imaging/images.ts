@@ -51,7 +51,7 @@ export function drawStretched(skia: SkiaApi, canvas: SkCanvas, image: SkImage, s
   // Scaling the canvas, because drawImageRectOptions ignores mipmaps.
   canvas.save();
   canvas.scale(size.width / image.width(), size.height / image.height());
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear);
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
   canvas.restore();
 }
 
