@@ -1,14 +1,18 @@
 import { Stack } from 'expo-router';
 
-import { NoticeBar } from '@/components/app/NoticeBar';
+import { NoticeLayer } from '@/components/app/NoticeLayer';
 import { QuestionDialog } from '@/components/app/QuestionDialog';
-import { OverlayHost } from '@/components/ui';
+import { ScreenFailure } from '@/components/app/ScreenFailure';
+import { NoticeFloorProvider, OverlayHost } from '@/components/ui';
 import { useColours } from '@/theme';
 
 export { Failure as ErrorBoundary } from '@/components/app/Failure';
 
-/** A screen that is opened by a link gets the Library behind it. */
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  // A screen that is opened by a link gets the Library behind it.
+  anchor: '(tabs)',
+  screenErrorBoundary: ScreenFailure,
+};
 
 // Pushed rather than presented as native modals, which would cover OverlayHost. The back swipe is
 // off, because it would fight with drawing and dragging at the screen's edge.
@@ -17,7 +21,7 @@ const FROM_BELOW = { animation: 'slide_from_bottom', gestureEnabled: false } as 
 export default function RootLayout() {
   const contentStyle = { backgroundColor: useColours().background };
   return (
-    <>
+    <NoticeFloorProvider>
       <OverlayHost>
         <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle }}>
           <Stack.Screen name="(tabs)" />
@@ -30,7 +34,7 @@ export default function RootLayout() {
         </Stack>
         <QuestionDialog />
       </OverlayHost>
-      <NoticeBar />
-    </>
+      <NoticeLayer />
+    </NoticeFloorProvider>
   );
 }

@@ -32,7 +32,7 @@ export default function LibraryScreen() {
         <SelectionHeader selection={selection} onDialog={setDialog} />
       ) : (
         <>
-          <LibraryHeader onSelect={selection.begin} />
+          <LibraryHeader isEmpty={shelf.data?.cards.length === 0} onSelect={selection.begin} />
           <VaultChips openVaultId={vaultId} />
         </>
       )}

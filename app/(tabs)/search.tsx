@@ -29,7 +29,7 @@ export default function SearchScreen() {
           label="Search"
           hideLabel
           icon="search"
-          placeholder="Title, tag or any word"
+          placeholder="Title, tag, text"
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_QUERY_LENGTH}
@@ -43,7 +43,7 @@ export default function SearchScreen() {
         <EmptyState
           icon="search-outline"
           title="Find any scan"
-          message="Type part of a title, a tag or a word on a page."
+          message="Type part of a title or a tag, or any word that is printed on a page."
         />
       ) : (
         <SearchResults query={query} />

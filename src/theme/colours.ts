@@ -35,6 +35,9 @@ export const lightColours = {
   warning: '#B45309',
   warningTint: '#FFFBEB',
   success: '#047857',
+  notice: '#334155',
+  onNotice: '#FFFFFF',
+  noticeAction: '#93C5FD',
 };
 
 export type Colours = typeof lightColours;
@@ -60,4 +63,7 @@ export const darkColours: Colours = {
   warning: '#F59E0B',
   warningTint: '#362F27',
   success: '#34D399',
+  notice: '#E2E8F0',
+  onNotice: '#0F172A',
+  noticeAction: '#1D4ED8',
 };

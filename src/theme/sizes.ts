@@ -5,6 +5,9 @@ export const radius = { thumbnail: 8, tile: 12, card: 16, pill: 20, sheet: 24, r
 /** The least that a thumb can hit. */
 export const TOUCH_TARGET = 44;
 
+/** A page in the strips of Review and Document. */
+export const PAGE_TILE = { width: 56, height: 72, borderWidth: 2 };
+
 /** Room below a list, so that its last row scrolls well clear of the raised Scan button. */
 export const LIST_FOOT = 120;
 
@@ -14,7 +17,6 @@ export const MAX_CONTENT_WIDTH = 680;
 export const opacity = { pressed: 0.7, disabled: 0.5 };
 
 export const shadow = {
-  card: '0 2px 8px rgba(0, 0, 0, 0.1)',
   dialog: '0 4px 20px rgba(0, 0, 0, 0.15)',
 };
 
@@ -24,3 +26,6 @@ export const contentColumn = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/** The same for a row of tools, which stays about as wide as on a large phone. */
+export const toolColumn = { ...contentColumn, maxWidth: 480 } as const;

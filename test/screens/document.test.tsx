@@ -19,11 +19,15 @@ beforeEach(async () => {
   releaseQueue = app.processingStore.getState().hold();
 });
 
-async function openDocument(texts: string[], firstPageChanges: Partial<Page> = {}): Promise<void> {
+async function openDocument(
+  texts: string[],
+  firstPageChanges: Partial<Page> = {},
+): Promise<string> {
   const { id } = await addDocument(app, { title: 'Lease', texts });
   const [first] = await listPages(app.db, id);
   await app.db.write((transaction) => updatePage(transaction, { ...first, ...firstPageChanges }));
   await renderApp(app, `/document/${id}`);
+  return id;
 }
 
 test('a swipe turns the page', async () => {
@@ -63,24 +67,34 @@ test('a page that is not rendered yet shows progress', async () => {
   await openDocument(['', 'Two'], { stage: 'toRender', processedImagePath: null });
 
   expect(await screen.findByText('Preparing this page…')).toBeOnTheScreen();
-  expect(screen.getByText('Recognising text: 1 of 2 pages done')).toBeOnTheScreen();
+  expect(screen.getByText('Reading the text: 1 of 2 pages done')).toBeOnTheScreen();
 });
 
-test('a page whose image is gone says so', async () => {
-  await openDocument(['One'], { processedImagePath: 'documents/gone.jpg' });
+test('a page whose image is gone is queued to be made again', async () => {
+  const id = await openDocument(['One'], { processedImagePath: 'documents/gone.jpg' });
 
-  expect(await screen.findByText(/image is missing/)).toBeOnTheScreen();
+  await screen.findByText('Reading the text: 0 of 1 page done');
+
+  expect(await listPages(app.db, id)).toMatchObject([{ stage: 'toRender' }]);
 });
 
-test.each([
-  ['Retry', 'readFailed'],
-  ['Re-run OCR', 'done'],
-] as const)('%s reads a page at stage %s again', async (action, stage) => {
+test('Retry reads a page that failed', async () => {
   releaseQueue();
-  await openDocument([''], { stage });
+  await openDocument([''], { stage: 'readFailed' });
   await tap('Text');
 
-  await tap(action);
+  await tap('Retry');
+
+  expect(await screen.findByDisplayValue(/garden club/)).toBeOnTheScreen();
+});
+
+test('Re-run OCR reads a finished page again', async () => {
+  releaseQueue();
+  await openDocument(['']);
+  await tap('Text');
+
+  await tap('More');
+  await tap('Re-run OCR');
 
   expect(await screen.findByDisplayValue(/garden club/)).toBeOnTheScreen();
 });
@@ -98,6 +112,7 @@ test('tapping the title renames the document', async () => {
 test('Delete goes back to a Library without the document', async () => {
   await openDocument(['One']);
 
+  await tap('More');
   await tap('Delete');
 
   expect(await screen.findByText('No scans yet')).toBeOnTheScreen();

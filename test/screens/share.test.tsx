@@ -104,6 +104,23 @@ test('if Pro lapses while auto-mask is on, Share opens the Paywall and sends not
   expect(app.services.sharing.sharePdf).not.toHaveBeenCalled();
 });
 
+test('buying Pro for auto-mask switches it on', async () => {
+  const app = await openTestApp();
+  const { id } = await addDocument(app);
+  await renderApp(app, `/share?ids=${id}`);
+
+  await tap('Auto-mask, needs Pro', 'switch');
+  await tap('Start 7-day free trial');
+
+  expect(await screen.findByRole('switch', { name: 'Auto-mask', checked: true })).toBeOnTheScreen();
+});
+
+test('the preview opens at the first page that has a number to mask', async () => {
+  await openShare(['Cover', 'Passport X1234567'], IN_IDS);
+
+  expect(await screen.findByLabelText('Page 2, 1 mask')).toBeOnTheScreen();
+});
+
 test('Print gets the masked PDF', async () => {
   const { sharing } = (await openShare(['Passport X1234567'], IN_IDS)).services;
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SignatureTile } from '@/components/signature/SignatureTile';
 import type { PageView } from '@/components/stage/usePageView';
-import { ActionTile, PromptDialog, type IconName } from '@/components/ui';
+import { ActionRow, ActionTile, BottomBar, type IconName, PromptDialog } from '@/components/ui';
 import { useApp } from '@/hooks/useApp';
 import { retype, textMark } from '@/imaging/annotations/textMark';
 import type { Annotation, Signature } from '@/model/annotation';
 import { signatureMark, type NewMark } from '@/rules/marks/marks';
-import { space, TOUCH_TARGET } from '@/theme';
+import { space, toolColumn, TOUCH_TARGET } from '@/theme';
 import { INK_COLOURS } from '@/theme/marks';
 import { BrushOptions } from './BrushOptions';
 import { SelectionOptions } from './SelectionOptions';
@@ -53,15 +53,15 @@ export function Toolbox({ editor, tools, view }: ToolboxProps) {
   }
 
   return (
-    <View style={styles.toolbox}>
-      <View style={styles.row}>
+    <BottomBar>
+      <View style={styles.options}>
         {tools.brush && !editor.selected ? (
           <BrushOptions brush={tools.brush} onChange={tools.setBrush} />
         ) : (
           <SelectionOptions editor={editor} onEditText={(mark) => setTyping({ mark })} />
         )}
       </View>
-      <View style={styles.row}>
+      <ActionRow>
         {TOOLS.map(({ tool, ...tile }) => (
           <ActionTile
             key={tool}
@@ -72,7 +72,7 @@ export function Toolbox({ editor, tools, view }: ToolboxProps) {
         ))}
         <ActionTile icon="text-outline" label="Text" onPress={() => setTyping({})} />
         <SignatureTile onChoose={sign} />
-      </View>
+      </ActionRow>
       {typing && (
         <PromptDialog
           title={typing.mark ? 'Edit text' : 'Add text'}
@@ -84,16 +84,18 @@ export function Toolbox({ editor, tools, view }: ToolboxProps) {
           onClose={() => setTyping(null)}
         />
       )}
-    </View>
+    </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbox: { alignSelf: 'center', width: '100%', maxWidth: 440, gap: space.xs, padding: space.sm },
-  row: {
+  options: {
+    ...toolColumn,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
     minHeight: TOUCH_TARGET,
+    marginTop: space.sm,
+    paddingHorizontal: space.sm,
   },
 });

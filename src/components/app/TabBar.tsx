@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Tappable, Text } from '@/components/ui';
+import { BottomBar, Icon, Tappable, Text } from '@/components/ui';
 import { useStartScan } from '@/hooks/useStartScan';
 import { contentColumn, radius, shadow, useColours } from '@/theme';
 
@@ -45,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       <View
         style={[styles.ground, { backgroundColor: colours.card, borderColor: colours.divider }]}
       />
-      <View style={styles.tabs}>
+      <BottomBar style={styles.tabs}>
         {renderTab('index')}
         {renderTab('vaults')}
         <Tappable
@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         </Tappable>
         {renderTab('search')}
         {renderTab('settings')}
-      </View>
+      </BottomBar>
     </View>
   );
 }

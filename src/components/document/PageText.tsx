@@ -18,7 +18,7 @@ const WITHOUT_TEXT: Record<PageStage, { title: string; message: string }> = {
   readFailed: FAILED,
   done: {
     title: 'No text found',
-    message: 'If this page has text, add its language in Settings and tap Re-run OCR.',
+    message: 'If this page has text, add its language in Settings. Then tap More, and Re-run OCR.',
   },
 };
 

@@ -1,12 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { StoredImage, Tappable, Text } from '@/components/ui';
+import { PageButton, StoredImage } from '@/components/ui';
 import type { ShownPage } from '@/db/pages';
-import { radius, space, useColours } from '@/theme';
+import { PAGE_TILE, space } from '@/theme';
 
-const WIDTH = 54;
-const PITCH = WIDTH + space.sm;
+const PITCH = PAGE_TILE.width + space.sm;
 /** How many thumbnails stay in view before the current one. */
 const LEAD_IN = 2;
 
@@ -17,7 +16,6 @@ interface PageThumbnailsProps {
 }
 
 export function PageThumbnails({ pages, index, onIndexChange }: PageThumbnailsProps) {
-  const colours = useColours();
   const list = useRef<FlatList<ShownPage>>(null);
   const offset = Math.max(0, index - LEAD_IN) * PITCH;
 
@@ -36,19 +34,20 @@ export function PageThumbnails({ pages, index, onIndexChange }: PageThumbnailsPr
         onContentSizeChange={() => list.current?.scrollToOffset({ offset, animated: false })}
         contentContainerStyle={styles.strip}
         renderItem={({ item, index: at }) => (
-          <Tappable
-            label={`Go to page ${at + 1}`}
-            aria-selected={at === index}
-            onPress={() => onIndexChange(at)}
-            style={[styles.tile, { borderColor: at === index ? colours.primary : colours.divider }]}
-          >
-            <StoredImage path={item.thumbnailPath} style={StyleSheet.absoluteFill} />
-            <View style={[styles.number, { backgroundColor: colours.stageTile }]}>
-              <Text variant="badge" colour="onStage" inBar>
-                {at + 1}
-              </Text>
-            </View>
-          </Tappable>
+          <View style={styles.slot}>
+            <PageButton
+              label={`Go to page ${at + 1}`}
+              number={at + 1}
+              isInView={at === index}
+              onPress={() => onIndexChange(at)}
+            >
+              <StoredImage
+                path={item.thumbnailPath}
+                contentFit="contain"
+                style={StyleSheet.absoluteFill}
+              />
+            </PageButton>
+          </View>
         )}
       />
     </View>
@@ -56,16 +55,6 @@ export function PageThumbnails({ pages, index, onIndexChange }: PageThumbnailsPr
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingLeft: space.lg, paddingRight: space.sm, paddingBottom: space.sm },
-  tile: {
-    width: WIDTH,
-    height: 72,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    marginRight: space.sm,
-    borderWidth: 2,
-    borderRadius: radius.thumbnail,
-    overflow: 'hidden',
-  },
-  number: { margin: 2, paddingHorizontal: 6, borderRadius: radius.round },
+  strip: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  slot: { width: PITCH },
 });

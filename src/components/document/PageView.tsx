@@ -1,24 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AnnotationLayer } from '@/components/annotate/AnnotationLayer';
 import { Icon, StoredImage, Text } from '@/components/ui';
 import { listAnnotations } from '@/db/annotations';
 import type { ShownPage } from '@/db/pages';
 import { useApp } from '@/hooks/useApp';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { Size } from '@/model/geometry';
 import { fitFrame } from '@/rules/geometry/pageView';
 import { space, useColours } from '@/theme';
 import { Zoomable } from './Zoomable';
 
-function useIsMissing(path: string | null): boolean {
-  const { files } = useApp().services;
-  const { data } = useQuery({
-    queryKey: ['isMissing', path],
-    queryFn: async () => path !== null && (await files.size(path)) === null,
+/** Whether the page's image is gone from the disk. If so, it is made again from the photo. */
+function useIsImageLost(documentId: string, path: string | null): boolean {
+  const { services, processingStore } = useApp();
+  const attempt = useAttempt();
+  const { data: isLost = false } = useQuery({
+    queryKey: ['isImageLost', path],
+    queryFn: async () => path !== null && !(await services.files.size(path)),
   });
-  return data === true;
+
+  useEffect(() => {
+    if (isLost) void attempt(() => processingStore.getState().redoLostImages(documentId));
+  }, [isLost, attempt, processingStore, documentId]);
+
+  return isLost;
 }
 
 function NoImage({ stage, text, busy }: { stage: Size; text: string; busy?: boolean }) {
@@ -38,6 +46,7 @@ function NoImage({ stage, text, busy }: { stage: Size; text: string; busy?: bool
 }
 
 interface PageViewProps {
+  documentId: string;
   page: ShownPage;
   number: number;
   stage: Size;
@@ -46,21 +55,31 @@ interface PageViewProps {
 }
 
 /** One page of the pager: its image under its annotations, or why there is no image. */
-export function PageView({ page, number, stage, isZoomed, onZoomChange }: PageViewProps) {
+export function PageView({
+  documentId,
+  page,
+  number,
+  stage,
+  isZoomed,
+  onZoomChange,
+}: PageViewProps) {
   const path = page.processedImagePath;
   const fitted = useMemo(() => fitFrame(page, stage), [page, stage]);
-  const isMissing = useIsMissing(path);
+  const isLost = useIsImageLost(documentId, path);
   const { data: annotations = [] } = useLiveQuery(['shownAnnotations', page.id], (reader) =>
     listAnnotations(reader, page.id),
   );
 
-  if (path === null || isMissing) {
-    if (page.stage === 'toRender')
-      return <NoImage busy stage={stage} text="Preparing this page…" />;
-    const text = isMissing
-      ? 'This page’s image is missing. You can retake it in Edit pages.'
-      : 'This page could not be prepared.';
-    return <NoImage stage={stage} text={text} />;
+  if (isLost || (path === null && page.stage === 'toRender')) {
+    return <NoImage busy stage={stage} text="Preparing this page…" />;
+  }
+  if (path === null) {
+    return (
+      <NoImage
+        stage={stage}
+        text="This page could not be prepared. Tap Retry, or retake it in Edit pages."
+      />
+    );
   }
 
   const size = { width: fitted.width, height: fitted.height };

@@ -13,12 +13,19 @@ import { PageView } from './PageView';
 const PAGES_HELD = 3;
 
 interface PagerProps {
+  documentId: string;
   pages: ShownPage[];
   index: number;
   onIndexChange(index: number): void;
 }
 
-function PagerList({ pages, index, onIndexChange, stage }: PagerProps & { stage: Size }) {
+function PagerList({
+  documentId,
+  pages,
+  index,
+  onIndexChange,
+  stage,
+}: PagerProps & { stage: Size }) {
   const list = useRef<FlatList<ShownPage>>(null);
   const scrolledIndex = useRef(index);
   const [firstIndex] = useState(index);
@@ -55,6 +62,7 @@ function PagerList({ pages, index, onIndexChange, stage }: PagerProps & { stage:
       onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.x)}
       renderItem={({ item, index: at }) => (
         <PageView
+          documentId={documentId}
           page={item}
           number={at + 1}
           stage={stage}

@@ -23,9 +23,9 @@ export function ProcessingStatus({
     return (
       <ListRow>
         <Text variant="caption" colour="secondary" inBar>
-          Recognising text: {finished} of {countOf(pages.length, 'page')} done
+          Reading the text: {finished} of {countOf(pages.length, 'page')} done
         </Text>
-        <ProgressBar label="Recognising text" progress={finished / pages.length} />
+        <ProgressBar label="Reading the text" progress={finished / pages.length} />
       </ListRow>
     );
   }

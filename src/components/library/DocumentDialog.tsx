@@ -20,6 +20,8 @@ export interface DialogRequest {
   kind: 'menu' | 'rename' | 'move' | 'tags';
   cards: Card[];
   onMoved?(): void;
+  /** Called just before the menu deletes its document. */
+  onDelete?(): void;
 }
 
 interface DocumentDialogProps {
@@ -28,7 +30,8 @@ interface DocumentDialogProps {
   onChange(request: DialogRequest | null): void;
 }
 
-function RequestedDialog({ request: { kind, cards, onMoved }, onChange }: DocumentDialogProps) {
+function RequestedDialog({ request, onChange }: DocumentDialogProps) {
+  const { kind, cards, onMoved, onDelete } = request;
   const { moveDocuments, renameDocument } = useLibraryActions();
   const vaults = useVaults();
   const { notify } = useMessages();
@@ -51,6 +54,7 @@ function RequestedDialog({ request: { kind, cards, onMoved }, onChange }: Docume
         <DocumentMenu
           card={first}
           onChoose={(next) => onChange({ kind: next, cards })}
+          onDelete={onDelete}
           onClose={close}
         />
       );

@@ -11,7 +11,7 @@ export function EmptyLibrary({ isVault, hasOlderDocuments }: EmptyLibraryProps) 
   const title = isVault ? 'Nothing in this vault' : 'No scans yet';
   const message = isVault
     ? 'Scan while it is open, or move a document here.'
-    : 'Point the camera at paper and get a searchable PDF that stays on this phone.';
+    : 'Point the camera at paper and get a searchable PDF that stays on this device.';
 
   return (
     <EmptyState

@@ -8,7 +8,13 @@ import { radius, space, useColours } from '@/theme';
 
 import { SortSheet } from './SortSheet';
 
-export function LibraryHeader({ onSelect }: { onSelect(): void }) {
+interface LibraryHeaderProps {
+  /** There is nothing to sort or select. */
+  isEmpty: boolean;
+  onSelect(): void;
+}
+
+export function LibraryHeader({ isEmpty, onSelect }: LibraryHeaderProps) {
   const [sorting, setSorting] = useState(false);
   const scansLeft = useScansLeftLabel();
   const { card } = useColours();
@@ -30,12 +36,14 @@ export function LibraryHeader({ onSelect }: { onSelect(): void }) {
           icon="swap-vertical"
           label="Sort"
           variant="band"
+          disabled={isEmpty}
           onPress={() => setSorting(true)}
         />
         <IconButton
           icon="checkmark-circle-outline"
           label="Select"
           variant="band"
+          disabled={isEmpty}
           onPress={onSelect}
         />
       </View>

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ActionTile, BandHeader, IconButton, Text } from '@/components/ui';
+import { ActionRow, ActionTile, BandHeader, IconButton, Text } from '@/components/ui';
 import { openShare } from '@/hooks/navigation';
 import { useTrashDocuments } from '@/hooks/useTrashDocuments';
-import { contentColumn, space } from '@/theme';
 
 import type { DialogRequest } from './DocumentDialog';
 import type { Selection } from './useSelection';
@@ -33,7 +32,7 @@ export function SelectionHeader({ selection: { cards, end }, onDialog }: Selecti
           <IconButton icon="close" label="Stop selecting" variant="band" onPress={end} />
         </View>
       </BandHeader>
-      <View style={styles.actions}>
+      <ActionRow>
         <ActionTile
           icon="share-outline"
           label="Share"
@@ -59,17 +58,11 @@ export function SelectionHeader({ selection: { cards, end }, onDialog }: Selecti
           disabled={disabled}
           onPress={deleteChosen}
         />
-      </View>
+      </ActionRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  actions: {
-    ...contentColumn,
-    flexDirection: 'row',
-    justifyContent: 'space-evenly',
-    paddingVertical: space.sm,
-  },
 });

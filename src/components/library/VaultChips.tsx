@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui';
 import { useNewVault } from '@/components/vaults/useNewVault';
@@ -9,7 +9,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useLibraryActions, useVaults } from '@/hooks/useLibrary';
 import { useVisibility } from '@/hooks/useVisibility';
 import type { Vault } from '@/model/vault';
-import { contentColumn, space } from '@/theme';
+import { MAX_CONTENT_WIDTH, space } from '@/theme';
 
 /** How much of the chips before the chosen one stays in view. */
 const LEAD_IN = 80;
@@ -20,6 +20,8 @@ export function VaultChips({ openVaultId }: { openVaultId: string | null }) {
   const { openVault } = useLibraryActions();
   const attempt = useAttempt();
   const newVault = useNewVault();
+  // On a tablet the chips start in line with the cards, and run on to the edge of the screen.
+  const columnStart = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
 
   // A vault can also be opened from the Vaults tab, while its chip is off the screen.
   const scroller = useRef<ScrollView>(null);
@@ -51,12 +53,12 @@ export function VaultChips({ openVaultId }: { openVaultId: string | null }) {
   }
 
   return (
-    <View style={contentColumn}>
+    <View>
       <ScrollView
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, { paddingLeft: columnStart + space.lg }]}
       >
         <Chip label="All" selected={openVaultId === null} onPress={() => openVault(null)} />
         {vaults.map(renderChip)}
@@ -69,7 +71,7 @@ export function VaultChips({ openVaultId }: { openVaultId: string | null }) {
 const styles = StyleSheet.create({
   chips: {
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingRight: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },

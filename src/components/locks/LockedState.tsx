@@ -11,7 +11,7 @@ export function LockedState({ vaultId }: { vaultId: string }) {
     <EmptyState
       icon="lock-closed-outline"
       title="This vault is locked"
-      message="Open it with your face, your fingerprint or this phone’s passcode."
+      message="Open it with your face, fingerprint or passcode."
     >
       <Button label="Unlock" onPress={() => attempt(() => unlock(vaultId))} />
     </EmptyState>

@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ProgressBar, Text } from '@/components/ui';
+import { BottomBar, Button, ProgressBar, Text } from '@/components/ui';
 import type { ExportRequest } from '@/export/exportPdf';
 import { contentColumn, space, useColours } from '@/theme';
 
@@ -28,7 +28,7 @@ export function ExportBar({ request, disabled }: { request: ExportRequest; disab
   const { progress, share, print, cancel } = useExport(request);
 
   return (
-    <View style={[styles.bar, { borderTopColor: divider }]}>
+    <BottomBar style={[styles.bar, { borderTopColor: divider }]}>
       <View style={styles.buttons}>
         {progress === null ? (
           <>
@@ -54,7 +54,7 @@ export function ExportBar({ request, disabled }: { request: ExportRequest; disab
           <Progress progress={progress} onCancel={cancel} />
         )}
       </View>
-    </View>
+    </BottomBar>
   );
 }
 

@@ -1,11 +1,11 @@
 import { Rect } from '@shopify/react-native-skia';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useFingerTrail } from '@/components/stage/useFingerTrail';
 import { twoFingerGestures, usePageView } from '@/components/stage/usePageView';
-import { EditorHeader, Text } from '@/components/ui';
+import { BottomBar, EditorHeader, Text } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
 import type { Box, Point } from '@/model/geometry';
 import { contains, grow } from '@/rules/geometry/boxes';
@@ -14,18 +14,18 @@ import { boxBetweenEnds } from '@/rules/marks/strokes';
 import { contentColumn, space } from '@/theme';
 import { MASK_COLOURS } from '@/theme/marks';
 import { MaskedPage } from './MaskedPage';
-import { MaskPageTurner, type MaskViewProps } from './MaskPreview';
+import { SharedPageTurner } from './SharedPageTurner';
+import type { ShareOptions } from './useShareOptions';
 
 /** In points on the screen. */
 const TAP_REACH = 8;
 const THINNEST_MASK = 3;
 
 /** The page at full size: a drag draws a mask, and a tap switches one off or on. */
-export function MaskEditor({ onDone, ...shown }: MaskViewProps & { onDone(): void }) {
-  const { options, page } = shown;
+export function MaskEditor({ options, onDone }: { options: ShareOptions; onDone(): void }) {
+  const { shownPage: page, shownRegions: regions } = options;
   const view = usePageView(page);
   const { frame } = view;
-  const regions = options.regions.filter(({ pageId }) => pageId === page.id);
   useBackButton(onDone, true);
 
   function toggleAt(point: Point): void {
@@ -61,12 +61,12 @@ export function MaskEditor({ onDone, ...shown }: MaskViewProps & { onDone(): voi
           overlay={<Rect rect={dragged} color={MASK_COLOURS.drawing} />}
         />
       </GestureDetector>
-      <View style={styles.foot}>
+      <BottomBar style={styles.foot}>
         <Text variant="supporting" colour="secondary" inBar centred>
           Drag from corner to corner to draw a mask. Tap one to switch it off. Pinch to zoom.
         </Text>
-        <MaskPageTurner {...shown} />
-      </View>
+        <SharedPageTurner options={options} />
+      </BottomBar>
     </>
   );
 }

@@ -1,16 +1,18 @@
 import { Field, Row, SwitchRow } from '@/components/ui';
 import { openPaywall } from '@/hooks/navigation';
 import { usePlan } from '@/hooks/usePlan';
+import { useProOffer } from '@/hooks/useProOffer';
 import { WATERMARK_TEXT } from '@/pdf/watermark';
 
 import type { ShareOptions } from './useShareOptions';
 
 export function OptionRows({ options, pageCount }: { options: ShareOptions; pageCount: number }) {
   const plan = usePlan();
+  const offerPro = useProOffer();
   const { pageRange, smaller, masking } = options.request;
 
   function switchMasks(on: boolean): void {
-    if (on && !plan.autoMask) openPaywall('autoMask');
+    if (on && !plan.autoMask) offerPro('autoMask', () => options.setMasked(true));
     else options.setMasked(on);
   }
 

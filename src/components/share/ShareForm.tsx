@@ -1,13 +1,15 @@
 import { useState } from 'react';
 
 import { EditorHeader, ScrollBody } from '@/components/ui';
-import type { Shareable, SharedPage } from '@/export/shareable';
+import type { Shareable } from '@/export/shareable';
 import { goBack } from '@/hooks/navigation';
 
 import { ExportBar } from './ExportBar';
+import { ExportView } from './ExportView';
 import { FileSummary } from './FileSummary';
+import { FindingsBanner } from './FindingsBanner';
+import { MaskControls } from './MaskControls';
 import { MaskEditor } from './MaskEditor';
-import { MaskPreview } from './MaskPreview';
 import { OptionRows } from './OptionRows';
 import { ReadinessBanner } from './ReadinessBanner';
 import { useShareOptions } from './useShareOptions';
@@ -24,19 +26,15 @@ export function ShareForm({
   shareable: Shareable;
 }) {
   const options = useShareOptions(shareable);
-  const [shownPageId, setShownPageId] = useState<string | null>(null);
   const [isDrawing, setDrawing] = useState(false);
 
   const { request, pages } = options;
   const isReady = !options.rangeProblem && !options.obstacle;
   const showsMasks = isReady && request.masking !== null;
-  const shown = {
-    options,
-    page: pages.find(({ id }) => id === shownPageId) ?? pages[0],
-    onTurn: ({ id }: SharedPage) => setShownPageId(id),
-  };
 
-  if (showsMasks && isDrawing) return <MaskEditor {...shown} onDone={() => setDrawing(false)} />;
+  if (showsMasks && isDrawing) {
+    return <MaskEditor options={options} onDone={() => setDrawing(false)} />;
+  }
   return (
     <>
       <ShareHeader />
@@ -48,7 +46,9 @@ export function ShareForm({
         />
         <ReadinessBanner options={options} />
         <OptionRows options={options} pageCount={shareable.pages.length} />
-        {showsMasks && <MaskPreview {...shown} onDraw={() => setDrawing(true)} />}
+        {showsMasks && <FindingsBanner options={options} />}
+        {isReady && <ExportView options={options} />}
+        {showsMasks && <MaskControls options={options} onDraw={() => setDrawing(true)} />}
       </ScrollBody>
       <ExportBar request={{ documentIds, ...request }} disabled={!isReady} />
     </>

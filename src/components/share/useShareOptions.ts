@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
-
-import { findObstacle } from '@/export/obstacles';
+import { findExportObstacle } from '@/export/obstacles';
 import { findRegions, maskedTitle } from '@/export/planMasks';
 import type { Shareable, SharedPage } from '@/export/shareable';
 import { useApp } from '@/hooks/useApp';
@@ -25,6 +24,7 @@ export function useShareOptions(shareable: Shareable) {
   const [smaller, setSmaller] = useState(false);
   const [maskChoice, setMasked] = useState<boolean | null>(null);
   const [masking, setMasking] = useState(UNCHANGED_MASKING);
+  const [turnedToId, showPage] = useState<string | null>(null);
 
   // Stored rather than derived, so that a lapse of Pro cannot switch the masks off unseen.
   if (maskChoice === null && shareable.holdsId && plan.autoMask) setMasked(true);
@@ -44,13 +44,20 @@ export function useShareOptions(shareable: Shareable) {
   const pages = pageNumbers.map((number) => shareable.pages[number - 1]);
   const request = { pageRange, smaller, masking: masked ? masking : null };
 
+  const firstWithNumber = pages.find(({ id }) => found.some(({ pageId }) => pageId === id));
+  const shownPage = pages.find(({ id }) => id === turnedToId) ?? firstWithNumber ?? pages[0];
+
   return {
     request,
     title,
     pages,
     regions,
+    /** The page in the preview. There is none while the range is wrong. */
+    shownPage,
+    shownRegions: regions.filter(({ pageId }) => pageId === shownPage?.id),
     rangeProblem: problem,
-    obstacle: problem ? null : findObstacle(pages, request.masking),
+    obstacle: problem ? null : findExportObstacle(pages, request.masking),
+    showPage,
     setPageRange,
     setSmaller,
     setMasked,

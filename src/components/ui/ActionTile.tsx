@@ -1,6 +1,7 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useColours } from '@/theme';
+import { radius, space, toolColumn, useColours } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './IconTile';
@@ -50,8 +51,20 @@ export function ActionTile({
   );
 }
 
+/** Up to five tiles, which is what a 320-point phone has room for. */
+export function ActionRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
-  action: { alignItems: 'center', gap: space.xs, minWidth: 56, padding: space.xs },
+  row: { ...toolColumn, flexDirection: 'row', padding: space.xs, paddingTop: space.sm },
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    minWidth: 52,
+    paddingVertical: space.xs,
+  },
   tile: {
     width: 48,
     height: 48,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, space, useColours } from '@/theme';
 
@@ -15,13 +15,19 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Screen height, at the standard text size, below which the words and buttons need all the room. */
+const LEAST_HEIGHT_FOR_PICTURE = 640;
+
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   const colours = useColours();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-      <View style={[styles.circle, { backgroundColor: colours.surface }]}>
-        <Icon name={icon} size={60} colour="muted" />
-      </View>
+      {height / fontScale >= LEAST_HEIGHT_FOR_PICTURE && (
+        <View style={[styles.circle, { backgroundColor: colours.primaryTint }]}>
+          <Icon name={icon} size={56} colour="primary" />
+        </View>
+      )}
       <Text variant="dialogTitle" role="heading" centred>
         {title}
       </Text>

@@ -8,10 +8,10 @@ import { Tappable } from './Tappable';
 type Variant = 'surface' | 'plain' | 'primary' | 'danger' | 'band' | 'stage';
 
 const LOOKS: Record<Variant, { content: ColourName; fill?: ColourName }> = {
-  surface: { content: 'text', fill: 'surface' },
+  surface: { content: 'text', fill: 'inset' },
   plain: { content: 'muted' },
   primary: { content: 'onPrimary', fill: 'primary' },
-  danger: { content: 'danger', fill: 'surface' },
+  danger: { content: 'danger', fill: 'dangerTint' },
   band: { content: 'onBand', fill: 'bandTile' },
   stage: { content: 'onStage', fill: 'stageTile' },
 };

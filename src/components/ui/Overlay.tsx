@@ -1,5 +1,12 @@
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +14,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { space, useColours } from '@/theme';
 
 import { useIsConcealed } from './Concealable';
+import { useKeepNoticesAbove } from './NoticeFloor';
 import { SetLayerContext } from './OverlayHost';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -32,6 +40,8 @@ export function Overlay({ title, placement, onClose, onTapOutside, children }: O
   const concealed = useIsConcealed();
   const { scrim } = useColours();
   const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  useKeepNoticesAbove(concealed ? 0 : height);
   useBackButton(onClose, !concealed);
   useAnnouncement(concealed ? null : title);
 

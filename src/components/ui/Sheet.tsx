@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, radius, space, useColours } from '@/theme';
@@ -7,6 +9,7 @@ import { contentColumn, radius, space, useColours } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { usePullToClose } from './usePullToClose';
 
 interface SheetProps {
   title: string;
@@ -15,35 +18,51 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, shown for as long as it is mounted. */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
+function Panel({ title, subtitle, onClose, children }: SheetProps) {
   const colours = useColours();
   const paddingBottom = useSafeAreaInsets().bottom + space.lg;
+  const pull = usePullToClose(onClose);
+
+  return (
+    <Animated.View
+      role="dialog"
+      style={[styles.sheet, { backgroundColor: colours.card }, pull.style]}
+    >
+      <GestureDetector gesture={pull.gesture}>
+        <View collapsable={false}>
+          <View style={[styles.handle, { backgroundColor: colours.divider }]} />
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <Text variant="barTitle" role="heading" numberOfLines={2} inBar>
+                {title}
+              </Text>
+              {Boolean(subtitle) && (
+                <Text variant="supporting" colour="muted" numberOfLines={3} inBar>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
+          </View>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.body, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet, shown for as long as it is mounted. */
+export function Sheet(props: SheetProps) {
+  const { title, onClose } = props;
 
   return (
     <Overlay title={title} placement="flex-end" onClose={onClose} onTapOutside={onClose}>
-      <View role="dialog" style={[styles.sheet, { backgroundColor: colours.card }]}>
-        <View style={[styles.handle, { backgroundColor: colours.divider }]} />
-        <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text variant="barTitle" role="heading" numberOfLines={2} inBar>
-              {title}
-            </Text>
-            {Boolean(subtitle) && (
-              <Text variant="supporting" colour="muted" inBar>
-                {subtitle}
-              </Text>
-            )}
-          </View>
-          <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.body, { paddingBottom }]}
-        >
-          {children}
-        </ScrollView>
-      </View>
+      <Panel {...props} />
     </Overlay>
   );
 }

@@ -1,5 +1,6 @@
-export { ActionTile } from './ActionTile';
+export { ActionRow, ActionTile } from './ActionTile';
 export { Banner } from './Banner';
+export { BottomBar } from './BottomBar';
 export { Button } from './Button';
 export { Chip } from './Chip';
 export { Concealable } from './Concealable';
@@ -14,7 +15,9 @@ export { LightStatusBar } from './LightStatusBar';
 export { CardFrame, ListCard } from './ListCard';
 export { LIST_PROPS, ListRow } from './ListRow';
 export { Loaded, Loading } from './Loaded';
+export { NoticeFloorProvider, useNoticeFloor } from './NoticeFloor';
 export { OverlayHost } from './OverlayHost';
+export { PageButton } from './PageButton';
 export { labelWithPro, ProBadge } from './ProBadge';
 export { ProgressBar } from './ProgressBar';
 export { PromptDialog } from './PromptDialog';

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { SwitchRow } from '@/components/ui';
-import { openPaywall } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { usePlan } from '@/hooks/usePlan';
+import { useProOffer } from '@/hooks/useProOffer';
 import { lockObstacle } from '@/library/vaults';
 import { onReturnToApp } from '@/services/Lifecycle';
 
@@ -30,16 +30,22 @@ export function LockRow({ value, hasLock, onChange }: LockRowProps) {
   const needsPro = !usePlan().vaultLock && !hasLock;
   const obstacle = useLockObstacle();
   const isBlocked = obstacle !== null && !hasLock && !value;
+  const offerPro = useProOffer();
+
+  function switchLock(on: boolean): void {
+    if (on && needsPro) offerPro('vaultLock', () => onChange(true));
+    else onChange(on);
+  }
 
   return (
     <SwitchRow
       icon="lock-closed-outline"
       title="Lock this vault"
-      subtitle={isBlocked ? obstacle : 'It opens with your face, fingerprint or passcode.'}
+      subtitle={isBlocked ? obstacle : 'Opens with your face, fingerprint or passcode'}
       value={value}
       needsPro={needsPro}
       disabled={isBlocked}
-      onChange={(locked) => (locked && needsPro ? openPaywall('vaultLock') : onChange(locked))}
+      onChange={switchLock}
     />
   );
 }
