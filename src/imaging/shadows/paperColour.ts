@@ -12,15 +12,20 @@ const CAST = { warm: 0.3, cool: 0.21, green: 0.13, pink: 0.09, violet: 0.15 };
 const COLOURED_BRIGHTNESS = 0.94;
 const MAX_BRIGHTENING = 1.7;
 
-/** ID, bank and membership cards all measure 85.6 by 54 mm. */
-const CARD = { proportions: 85.6 / 54, tolerance: 0.035, leastArtwork: 0.08 };
+/**
+ * Long side over short. ID and bank cards all measure 85.6 by 54 mm. Banknotes and tickets are as
+ * long as till receipts, but carry more artwork.
+ */
+const CARD_SHAPES = [
+  { from: 1.53, to: 1.64, leastArtwork: 0.08 },
+  { from: 1.8, to: 2.7, leastArtwork: 0.13 },
+];
 
 /** A card's pastel ground is no stronger than a lamp's cast, so its shape has to tell them apart. */
 export function looksLikeCard({ width, height }: Size, artworkShare: number): boolean {
-  const proportions = Math.max(width / height, height / width);
-  return (
-    Math.abs(proportions / CARD.proportions - 1) < CARD.tolerance &&
-    artworkShare > CARD.leastArtwork
+  const shape = Math.max(width / height, height / width);
+  return CARD_SHAPES.some(
+    ({ from, to, leastArtwork }) => shape > from && shape < to && artworkShare > leastArtwork,
   );
 }
 

@@ -1,7 +1,7 @@
 import type { Size } from '@/model/geometry';
 
 import { disposing } from '../disposing';
-import { readRgba, sizeOf } from '../images';
+import { readRgba, resizeImage, sizeOf } from '../images';
 import { runShader } from '../runShader';
 import type { SkiaApi } from '../skia';
 import type { SmallPage } from './shrinkPage';
@@ -26,6 +26,7 @@ export const Slope = { steep: 1, fallAcross: 2, riseAcross: 4, fallDown: 8, rise
 const TAKE_READINGS = `
 uniform shader ground;
 uniform shader darkest;
+uniform shader overall;
 
 const float NOISE = 3.0 / 255;
 // Changes over two cells, as shares of the brightness there.
@@ -35,8 +36,10 @@ const float FAINTEST_STEP = 0.025;
 const float CRISP = 0.6;
 const float PALEST_INK = 0.8;
 
-float whiteness(float3 colour) {
-  return (luma(colour) + weakest(colour)) / 2;
+// Hue is judged against the whole page's, so that coloured paper is not taken for print.
+float whiteness(float3 colour, float3 usual) {
+  float3 tint = colour - usual * luma(colour) / max(luma(usual), NOISE);
+  return saturate(luma(colour) + weakest(tint) / 2);
 }
 
 // A change of hue alone counts for less, because JPEG smears the hue of ink over the paper.
@@ -53,7 +56,7 @@ float2 slope(float2 at, float2 way, float fall, float rise) {
   float wideChange = contrast(ground.eval(at - 3 * way).rgb, ground.eval(at + 3 * way).rgb);
 
   bool isStep = change > FAINTEST_STEP * brightness + NOISE && change > CRISP * wideChange;
-  float flag = whiteness(after) < whiteness(before) ? fall : rise;
+  float flag = dot(after - before, float3(1)) < 0 ? fall : rise;
   return float2(change > STEEP * brightness + NOISE ? 1 : 0, isStep ? flag : 0);
 }
 
@@ -63,13 +66,16 @@ half4 main(float2 at) {
   float2 down = slope(at, float2(0, 1), ${Slope.fallDown}, ${Slope.riseDown});
   float flags = max(across.x, down.x) * ${Slope.steep} + across.y + down.y;
   float ink = step(luma(darkest.eval(at).rgb), PALEST_INK * luma(here) - NOISE);
-  return half4(whiteness(here), flags / 255, ink / 255, 1);
+  return half4(whiteness(here, overall.eval(at).rgb), flags / 255, ink / 255, 1);
 }`;
 
 export function surveyPage(skia: SkiaApi, { ground, darkest }: SmallPage): Survey {
   return disposing((own) => {
     const size = sizeOf(ground);
-    const readings = own(runShader(skia, { sksl: TAKE_READINGS, size, images: [ground, darkest] }));
+    const overall = own(resizeImage(skia, ground, { width: 1, height: 1 }));
+    const readings = own(
+      runShader(skia, { sksl: TAKE_READINGS, size, images: [ground, darkest, overall] }),
+    );
     return { ...size, ground: readRgba(ground), readings: readRgba(readings) };
   });
 }

@@ -72,7 +72,10 @@ test('a red stamp in a shadow keeps its colour', async () => {
   ).toBeLessThan(8);
 });
 
-test('an ID card keeps its pastel ground', async () => {
+test.each([
+  ['an ID card', 317],
+  ['a banknote', 440],
+])('%s keeps its pastel ground', async (_, width) => {
   const pastel = [215, 228, 240];
   const portrait = photo({ x: 0.05, y: 0.2, w: 0.3, h: 0.6 });
   const details = text({ x: 0.45, y: 0.1, w: 0.5, h: 0.5 });
@@ -80,7 +83,7 @@ test('an ID card keeps its pastel ground', async () => {
   const card = await scanScene({
     paper: pastel,
     layers: [portrait, details],
-    size: { width: 317, height: 200 },
+    size: { width, height: 200 },
   });
 
   expect(difference(card.colour({ x: 0.45, y: 0.7, w: 0.5, h: 0.2 }), pastel)).toBeLessThan(4);
