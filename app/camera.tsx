@@ -1,12 +1,12 @@
 import { Redirect, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
-
-import { requireRoom } from '@/capture/scanLimits';
+import { requireRoom } from '@/capture/draft/scanLimits';
 import { CameraUnavailable } from '@/components/camera/CameraUnavailable';
 import { LiveCamera } from '@/components/camera/LiveCamera';
 import { DraftGate } from '@/components/review/DraftGate';
 import { useCameraStatus } from '@/hooks/camera/useCameraStatus';
-import { usePlacement, useScanSession } from '@/hooks/camera/useScanSession';
+import { usePlacement } from '@/hooks/camera/usePlacement';
+import { useScanSession } from '@/hooks/camera/useScanSession';
 import { useApp } from '@/hooks/useApp';
 import type { Placement } from '@/model/draft';
 import { ProRequiredError, type Allowance } from '@/rules/plans';

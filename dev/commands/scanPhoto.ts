@@ -1,4 +1,4 @@
-import { importPhoto } from '@/capture/importPhoto';
+import { importPhoto } from '@/capture/importing/importPhoto';
 import { LONG_SIDE } from '@/capture/photoSizes';
 import { flattenPage } from '@/export/flattenPage';
 import { disposingAsync } from '@/imaging/disposing';
@@ -11,7 +11,6 @@ import { readText, wordsAsThePageLies } from '@/processing/reading/readText';
 import { findMaskRegions } from '@/rules/masks/findMaskRegions';
 import type { PhotoFile } from '@/services/Photos';
 import type { Services } from '@/services/Services';
-
 import { describePhoto } from '../node/photos';
 import type { ScanOptions } from './scanOptions';
 

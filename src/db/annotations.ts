@@ -1,5 +1,4 @@
 import type { AnnotatedPage, Annotation } from '@/model/annotation';
-
 import type { Reader, Transaction } from './Database';
 import { editDocument, getDocument } from './documents';
 import { listPages } from './pages';
@@ -65,4 +64,13 @@ export async function saveAnnotations(
     if (annotations) await replaceAnnotations(transaction, pageId, annotations);
   }
   await editDocument(transaction, documentId, now, { pdfPath: null });
+}
+
+export async function listAnnotatedPageIds(reader: Reader, documentId: string): Promise<string[]> {
+  const rows = await reader.all<{ id: string }>(
+    `SELECT id FROM pages
+     WHERE documentId = ? AND EXISTS (SELECT 1 FROM annotations WHERE pageId = pages.id)`,
+    [documentId],
+  );
+  return rows.map((row) => row.id);
 }

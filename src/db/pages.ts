@@ -45,6 +45,14 @@ export function listShownPages(reader: Reader, documentId: string): Promise<Show
   );
 }
 
+export type PageState = Pick<Page, 'id' | 'stage'>;
+
+/** In order, and without the words, which would make a progress list slow to follow. */
+export function listPageStates(reader: Reader, documentId: string): Promise<PageState[]> {
+  const query = 'SELECT id, stage FROM pages WHERE documentId = ? ORDER BY position';
+  return reader.all<PageState>(query, [documentId]);
+}
+
 export async function getPage(reader: Reader, id: string): Promise<Page | null> {
   const [row] = await reader.all<PageRow>(`${SELECT_PAGES} WHERE id = ?`, [id]);
   return row ? fromRow(row) : null;

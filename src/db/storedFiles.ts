@@ -1,4 +1,5 @@
 import type { Reader, Transaction } from './Database';
+import { execute, listOf, sql } from './sql';
 
 /** Every file that a document or one of its pages points at. */
 export async function listFilesOfDocument(reader: Reader, documentId: string): Promise<string[]> {
@@ -33,8 +34,8 @@ export function markFolderToSweep(transaction: Transaction, documentId: string):
 }
 
 export function markFoldersSwept(transaction: Transaction, documentIds: string[]): Promise<void> {
-  return transaction.run(
-    'DELETE FROM foldersToSweep WHERE documentId IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(documentIds)],
+  return execute(
+    transaction,
+    sql`DELETE FROM foldersToSweep WHERE documentId IN ${listOf(documentIds)}`,
   );
 }

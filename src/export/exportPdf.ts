@@ -11,7 +11,7 @@ import type { Services } from '@/services/Services';
 import { compressImage } from './compressImage';
 import { storeExport } from './exportFiles';
 import { flattenPage } from './flattenPage';
-import { findObstacle } from './obstacles';
+import { findExportObstacle } from './obstacles';
 import { findRegions, maskedTitle, masksOn } from './planMasks';
 import { readShareable, type SharedPage } from './shareable';
 
@@ -40,7 +40,7 @@ function choosePages(all: SharedPage[], { pageRange, masking }: ExportRequest): 
   const { pageNumbers, problem } = parsePageRange(pageRange, all.length);
   if (problem) throw new UserError(problem);
   const pages = pageNumbers.map((number) => all[number - 1]);
-  const obstacle = findObstacle(pages, masking);
+  const obstacle = findExportObstacle(pages, masking);
   if (obstacle) throw new UserError(obstacle.message);
   return pages;
 }

@@ -1,6 +1,5 @@
 import type { PageStage } from '@/model/page';
 import { hasChangedUnderMasks, type Masking } from '@/rules/masks/masking';
-
 import type { SharedPage } from './shareable';
 
 export interface Obstacle {
@@ -22,7 +21,7 @@ const UNCHECKED: Partial<Record<PageStage, string>> = {
 };
 
 /** Why these pages cannot be exported now, if there is a reason. */
-export function findObstacle(pages: SharedPage[], masking: Masking | null): Obstacle | null {
+export function findExportObstacle(pages: SharedPage[], masking: Masking | null): Obstacle | null {
   if (pages.length === 0) return { message: 'There are no pages to share.' };
 
   const changed = masking && pages.find((page) => hasChangedUnderMasks(masking, page));

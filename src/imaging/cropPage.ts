@@ -1,11 +1,10 @@
 import type { SkColor, SkImage } from '@shopify/react-native-skia';
-
 import { FULL_FRAME, shrinkToFit, type Corners, type Size } from '@/model/geometry';
 import type { PageRecipe } from '@/model/page';
-
+import { areaOf, inPixels, isConvex, startingAt } from '@/rules/geometry/corners';
+import { isInFrame } from '@/rules/geometry/points';
 import { disposing } from './disposing';
 import { readRgba, sizeOf } from './images';
-import { areaOf, inPixels, isConvex, isInFrame, startingAt } from './perspective';
 import { MipmapMode, type SkiaApi } from './skia';
 import { truePageSize } from './truePageSize';
 import { warpImage } from './warpImage';

@@ -1,13 +1,7 @@
 import type { Corners, Size } from '@/model/geometry';
-
-import {
-  distance,
-  homographyOnto,
-  inPixels,
-  mapCorners,
-  subtract,
-  type Homography,
-} from './perspective';
+import { inPixels, mapCorners } from '@/rules/geometry/corners';
+import { homographyOnto, type Homography } from '@/rules/geometry/perspective';
+import { distance, subtract } from '@/rules/geometry/points';
 
 /** A phone's main camera (26 mm in full-frame terms), as a share of the photo's long side. */
 const USUAL_FOCAL_LENGTH = 0.75;

@@ -1,9 +1,8 @@
 import type { SkColor, SkImage } from '@shopify/react-native-skia';
-
 import type { Corners, Size } from '@/model/geometry';
-
+import { inPixels } from '@/rules/geometry/corners';
+import { homographyOnto, invert } from '@/rules/geometry/perspective';
 import { paintImage, sizeOf } from './images';
-import { homographyOnto, inPixels, invert } from './perspective';
 import { FilterMode, MipmapMode, TileMode, type SkiaApi } from './skia';
 
 interface Warp {

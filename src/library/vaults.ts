@@ -12,11 +12,11 @@ export type VaultForm = Pick<Vault, 'name' | 'icon' | 'locked'>;
 
 const LOCK_OBSTACLES = {
   enrolled: null,
-  notEnrolled: 'Set up face or fingerprint unlock in this phone’s settings first.',
-  noHardware: 'This phone has no face or fingerprint unlock that Flatleaf can use.',
+  notEnrolled: 'Set up face or fingerprint unlock in this device’s settings first.',
+  noHardware: 'This device has no face or fingerprint unlock that Flatleaf can use.',
 };
 
-/** Why this phone cannot put a lock on a vault, or null if it can. */
+/** Why this device cannot put a lock on a vault, or null if it can. */
 export async function lockObstacle(biometrics: Biometrics): Promise<string | null> {
   return LOCK_OBSTACLES[await biometrics.availability()];
 }

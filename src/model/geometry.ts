@@ -8,7 +8,10 @@ export interface Size {
 export const pointSchema = z.object({ x: z.number(), y: z.number() });
 export type Point = z.infer<typeof pointSchema>;
 
-/** Clockwise from the top left, from 0 to 1 on the upright photo. */
+/**
+ * Clockwise from the top left, from 0 to 1 on the upright photo. A corner that the photo cuts off
+ * lies outside that range.
+ */
 export const cornersSchema = z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]);
 export type Corners = z.infer<typeof cornersSchema>;
 

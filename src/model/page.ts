@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { boxSchema, cornersSchema, rotationSchema } from './geometry';
 
 export const FILTERS = ['original', 'enhanced', 'bw'] as const;
@@ -47,3 +46,14 @@ export type Page = z.infer<typeof pageSchema>;
 
 /** All that it takes to make the finished page from the kept photo. */
 export type PageRecipe = Pick<Page, 'corners' | 'rotation' | 'filter'>;
+
+/** A page that the queue has yet to make from its photo. */
+export const UNRENDERED = {
+  stage: 'toRender',
+  processedImagePath: null,
+  thumbnailPath: null,
+  ocrText: '',
+  ocrBlocks: [],
+  width: 0,
+  height: 0,
+} satisfies Partial<Page>;

@@ -1,29 +1,16 @@
-import { strFromU8 } from 'fflate';
 import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
-
 import type { EncodedImage } from '@/imaging/images';
-
+import { findPngChunk } from '@/imaging/pngChunks';
 import { ImageStream } from './ImageStream';
 
-const PNG_SIGNATURE_BYTES = 8;
-/** A chunk is its length, its type, its data and a checksum. All but the data take four bytes. */
-const FIELD_BYTES = 4;
 /** Tells a PDF reader that each row starts with a PNG filter byte. */
 const PNG_PREDICTOR = 15;
 
 /** The deflated rows of a PNG from `encodeOneBitPng`, which puts them in a single chunk. */
 function deflatedRows(png: Uint8Array): Uint8Array {
-  const view = new DataView(png.buffer, png.byteOffset, png.byteLength);
-  let chunkStart = PNG_SIGNATURE_BYTES;
-  while (chunkStart < png.length) {
-    const typeStart = chunkStart + FIELD_BYTES;
-    const dataStart = typeStart + FIELD_BYTES;
-    const dataEnd = dataStart + view.getUint32(chunkStart);
-    const type = strFromU8(png.subarray(typeStart, dataStart));
-    if (type === 'IDAT') return png.subarray(dataStart, dataEnd);
-    chunkStart = dataEnd + FIELD_BYTES;
-  }
-  throw new Error('The PNG holds no image data.');
+  const rows = findPngChunk(png, 'IDAT');
+  if (!rows) throw new Error('The PNG holds no image data.');
+  return rows;
 }
 
 /** Puts an image's bytes into the PDF as they are. pdf-lib would decode a PNG, for many seconds. */

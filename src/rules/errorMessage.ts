@@ -10,6 +10,6 @@ export function isDiskFull(error: unknown): boolean {
 /** What to tell the user. Other errors' own messages are for developers, and may hold paths. */
 export function errorMessage(error: unknown): string {
   if (error instanceof UserError) return error.message;
-  if (isDiskFull(error)) return 'This phone is out of space. Free some up and try again.';
+  if (isDiskFull(error)) return 'This device is out of space. Free some up and try again.';
   return 'That did not work. Please try again.';
 }

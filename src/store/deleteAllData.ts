@@ -1,7 +1,6 @@
 import { eraseDatabase } from '@/db/eraseDatabase';
 import { DOCUMENTS_FOLDER } from '@/model/paths';
 import { UserError } from '@/model/UserError';
-
 import type { OpenApp } from './openApp';
 
 async function eraseThisDevice({
@@ -36,7 +35,7 @@ export async function deleteAllData(
   const sync = app.syncStatusStore.getState();
 
   const isOwner = await app.lockStore.getState().authenticate('Delete all data');
-  if (!isOwner) throw new UserError('Nothing was deleted, because the phone was not unlocked.');
+  if (!isOwner) throw new UserError('Nothing was deleted, because this device was not unlocked.');
 
   // Sync stops first, or it would pass the deletions on to the user's other devices.
   await settings.update({ syncEnabled: false });

@@ -1,15 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { hasUnsavedWork } from '@/capture/draftChanges';
-import { openDraftKeeper } from '@/capture/draftKeeper';
-import { startDraftWorker, type DraftWorker } from '@/capture/draftWorker';
-import { importPhotos } from '@/capture/importPhotos';
-import { newEditDraft } from '@/capture/newDraft';
-import { endEditOfPurgedDocument, recoverDraft } from '@/capture/recoverDraft';
-import { requireRoom } from '@/capture/scanLimits';
-import { storeAsDocument } from '@/capture/storeAsDocument';
+import { hasUnsavedWork } from '@/capture/draft/draftChanges';
+import { openDraftKeeper } from '@/capture/draft/draftKeeper';
+import { newEditDraft } from '@/capture/draft/newDraft';
+import { endEditOfPurgedDocument, recoverDraft } from '@/capture/draft/recoverDraft';
+import { requireRoom } from '@/capture/draft/scanLimits';
+import { storeAsDocument } from '@/capture/draft/storeAsDocument';
+import { importPhotos } from '@/capture/importing/importPhotos';
+import { startDraftWorker, type DraftWorker } from '@/capture/preparing/draftWorker';
 import { listPages } from '@/db/pages';
-import { deleteUnchargedScan, listUnchargedScans } from '@/db/unchargedScans';
 import { isEdit, type Draft, type Placement } from '@/model/draft';
 import { UserError } from '@/model/UserError';
 import { errorMessage } from '@/rules/errorMessage';
@@ -18,9 +17,8 @@ import type { Core } from './Core';
 import type { LibraryState } from './libraryStore';
 import type { LockState } from './lockStore';
 import { addPage } from './scan/addPage';
+import { chargeSavedScans } from './scan/chargeSavedScans';
 import { createPageEditing, type PageEditing } from './scan/pageEditing';
-
-export type { Placement };
 
 export interface ScanState extends PageEditing, Pick<DraftWorker, 'setPageInView' | 'whenIdle'> {
   /** A page is listed here once it is on disk and in the database. */
@@ -127,12 +125,4 @@ export async function createScanStore(
   db.onChange(() => endEditOfPurgedDocument(db, keeper).catch(showFailure));
   planStore.subscribe(() => store.setState({ pageLimit: pageLimit() }));
   return store;
-}
-
-/** Charging the latest scan twice counts once, so a kill between these two writes does no harm. */
-async function chargeSavedScans({ db, planStore }: Core): Promise<void> {
-  for (const scanId of await listUnchargedScans(db)) {
-    await planStore.getState().chargeScan(scanId);
-    await db.writeQuietly((transaction) => deleteUnchargedScan(transaction, scanId));
-  }
 }

@@ -1,5 +1,4 @@
 import isEqual from 'fast-deep-equal';
-
 import {
   listPrivateDocumentIds,
   markPdfPublished,
@@ -7,10 +6,9 @@ import {
   markPdfUnpublished,
   nextPdfToPublish,
   type PdfToPublish,
-} from '@/db/publishedPdfs';
+} from '@/db/sync/publishedPdfs';
 import { pdfFileName } from '@/rules/fileName';
 import type { SyncStore } from '@/services/SyncStore';
-
 import type { SyncContext } from './SyncContext';
 
 /** The start of the document's id keeps equal titles apart, and the user's own files out of reach. */

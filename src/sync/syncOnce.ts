@@ -1,12 +1,16 @@
-import { markPdfsToCheck } from '@/db/publishedPdfs';
-import { getSyncRecord, listDocumentsToSend, listHeldVersions, setPushed } from '@/db/syncRecords';
+import { markPdfsToCheck } from '@/db/sync/publishedPdfs';
+import {
+  getSyncRecord,
+  listDocumentsToSend,
+  listHeldVersions,
+  setPushed,
+} from '@/db/sync/syncRecords';
 import { includesVersion, LIBRARY_BUNDLE_ID } from '@/model/bundle';
-
+import { receiveDocument } from './documents/receiveDocument';
+import { sendDocument } from './documents/sendDocument';
+import { receiveLibrary, receiveLibraryEdits, sendLibrary } from './library/syncLibrary';
 import { publishPdfs, withdrawPdfs } from './pdfFolder';
-import { receiveDocument } from './receiveDocument';
-import { sendDocument } from './sendDocument';
 import type { SyncContext } from './SyncContext';
-import { receiveLibrary, receiveLibraryEdits, sendLibrary } from './syncLibrary';
 
 const NOTHING_NEW = { bundles: [], problems: [] };
 

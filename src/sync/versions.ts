@@ -1,4 +1,4 @@
-import { PURGED_STAMP, type SyncRecord } from '@/db/syncRecords';
+import { PURGED_STAMP, type SyncRecord } from '@/db/sync/syncRecords';
 import { BUNDLE_FORMAT, type Bundle, type BundleContent, type Version } from '@/model/bundle';
 
 function historyOf({ ancestors, id }: Version): string[] {

@@ -1,25 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-
 import { useEffect, useImperativeHandle, useState } from 'react';
-
 import type { LiveFrame } from '@/capture/live/LiveFrame';
-import { disposing } from '@/imaging/disposing';
-import { encodeJpeg, paintImage } from '@/imaging/images';
 import type { SkiaApi } from '@/imaging/skia';
 import type { CameraTrouble, ViewfinderProps } from '@/services/Camera';
 import type { Services } from '@/services/Services';
+import { fillBox, paintJpeg } from '../support/paint';
 
 /** A small white page with a few dark lines on it. */
 function smallPhoto(skia: SkiaApi): Uint8Array {
-  return disposing((own) => {
-    const page = paintImage(skia, { width: 150, height: 200 }, (canvas) => {
-      canvas.clear(skia.Color('white'));
-      for (let top = 30; top < 170; top += 14) {
-        canvas.drawRect(skia.XYWHRect(20, top, 110, 3), own(skia.Paint()));
-      }
-    });
-    return encodeJpeg(own(page), 90).bytes;
+  return paintJpeg(skia, { width: 150, height: 200 }, (canvas) => {
+    for (let y = 30; y < 170; y += 14) fillBox(skia, canvas, { x: 20, y, w: 110, h: 3 }, 'black');
   });
 }
 

@@ -1,10 +1,8 @@
 import fc from 'fast-check';
-
-import { mapCorners } from '@/imaging/perspective';
 import { truePageSize } from '@/imaging/truePageSize';
 import { FULL_FRAME } from '@/model/geometry';
-
-import { A4, a4Corners } from '../support/edgeScenes';
+import { mapCorners } from '@/rules/geometry/corners';
+import { A4, a4Corners } from '../support/edges/edgeScenes';
 import { seededRandom } from '../support/seededRandom';
 
 fc.configureGlobal({ seed: 1 });

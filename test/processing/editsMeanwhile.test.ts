@@ -1,8 +1,6 @@
 import { deleteDocument } from '@/db/documents';
 import { listPages, replacePages } from '@/db/pages';
 import { documentFolder } from '@/model/paths';
-import { openTestApp, type TestApp } from '../support/testApp';
-import { layOutWords } from '../support/words';
 import {
   afterNextWrite,
   drawOn,
@@ -10,7 +8,9 @@ import {
   expectNoStrayFiles,
   saveScan,
   storedPdf,
-} from './savedScan';
+} from '../support/savedScan';
+import { openTestApp, type TestApp } from '../support/testApp';
+import { layOutWords } from '../support/words';
 
 let app: TestApp;
 beforeEach(async () => {
@@ -25,7 +25,7 @@ test('a page edited while it is rendered ends up as the edit asked', async () =>
 
   const [page] = await listPages(app.db, scan.id);
   expect(page).toMatchObject({ filter: 'bw', processedImagePath: expect.stringMatching(/png$/) });
-  await expectNoStrayFiles(app, scan.id);
+  await expectNoStrayFiles(app);
 });
 
 test('words read from a page that was edited meanwhile are thrown away', async () => {
@@ -88,5 +88,5 @@ test('a mark made while the PDF is written is in the PDF that is kept', async ()
 
   const [image] = (await storedPdf(app, scan.id)).pages[0].images;
   expect(image.colourAt({ x: 0.5, y: 0.5 })).toEqual([0, 0, 0]);
-  await expectNoStrayFiles(app, scan.id);
+  await expectNoStrayFiles(app);
 });

@@ -1,7 +1,5 @@
 import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
-
-import { openTestApp, settle, type TestApp } from '../support/testApp';
 import {
   afterNextWrite,
   drawOn,
@@ -10,7 +8,8 @@ import {
   saveScan,
   stagesOf,
   storedPdf,
-} from './savedScan';
+} from '../support/savedScan';
+import { openTestApp, settle, type TestApp } from '../support/testApp';
 
 let app: TestApp;
 beforeEach(async () => {
@@ -122,7 +121,7 @@ describe('on a full disk', () => {
 
     await scan.process();
 
-    await expectNoStrayFiles(app, scan.id);
+    await expectNoStrayFiles(app);
   });
 
   test('Retry finishes the scan once there is room', async () => {

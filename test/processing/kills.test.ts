@@ -3,9 +3,9 @@ import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
 import { openApp } from '@/store/openApp';
 import { killAtWrite } from '../support/killAtWrite';
+import { editPage, expectNoStrayFiles, saveScan, stagesOf } from '../support/savedScan';
 import { launch, openTestApp, settle, type TestApp } from '../support/testApp';
 import { layOutWords } from '../support/words';
-import { editPage, expectNoStrayFiles, saveScan, stagesOf } from './savedScan';
 
 const TEXT = 'Tulips arrive on Monday morning';
 
@@ -41,7 +41,7 @@ test('after a kill at any write, the next launch finishes the scan and leaves no
     ]);
     await expectWholeFile(app, document.pdfPath);
     for (const page of pages) await expectWholeFile(app, page.processedImagePath);
-    await expectNoStrayFiles(app, id);
+    await expectNoStrayFiles(app);
   }
 
   expect(kills).toBeGreaterThan(15);

@@ -2,8 +2,6 @@ import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 import { readUri } from '../../dev/node/files';
-import { openTestApp, settle, type TestApp } from '../support/testApp';
-import { layOutWords } from '../support/words';
 import {
   afterNextWrite,
   drawOn,
@@ -13,7 +11,9 @@ import {
   saveScan,
   stagesOf,
   storedPdf,
-} from './savedScan';
+} from '../support/savedScan';
+import { openTestApp, settle, type TestApp } from '../support/testApp';
+import { layOutWords } from '../support/words';
 
 let app: TestApp;
 beforeEach(async () => {
@@ -103,12 +103,12 @@ test('a page is rendered only once on its way', async () => {
 });
 
 test('an edit leaves no old image or PDF behind', async () => {
-  const { id, pages } = await processedScan(app, 2);
+  const { pages } = await processedScan(app, 2);
 
   await editPage(app, pages[1], { filter: 'bw' });
   await settle(app);
 
-  await expectNoStrayFiles(app, id);
+  await expectNoStrayFiles(app);
 });
 
 test('the stored PDF shows the annotations', async () => {

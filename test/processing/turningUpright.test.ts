@@ -1,8 +1,6 @@
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
 import { scanOf } from '../support/drafts';
-import { openTestApp, settle, type TestApp } from '../support/testApp';
-import { layOutWords } from '../support/words';
 import {
   afterNextWrite,
   drawOn,
@@ -10,7 +8,9 @@ import {
   expectNoStrayFiles,
   processedScan,
   saveScan,
-} from './savedScan';
+} from '../support/savedScan';
+import { openTestApp, settle, type TestApp } from '../support/testApp';
+import { layOutWords } from '../support/words';
 
 const UPRIGHT = layOutWords('Tulips arrive on Monday morning');
 const SIDEWAYS = turnWords(UPRIGHT, 90);
@@ -22,12 +22,12 @@ beforeEach(async () => {
 });
 
 test('a sideways page is stored upright, with its words in their new places', async () => {
-  const { id, pages } = await processedScan(app);
+  const { pages } = await processedScan(app);
 
   expect(pages[0]).toMatchObject({ rotation: 270, stage: 'done' });
   expect(pages[0].width).toBeGreaterThan(pages[0].height);
   expect(pages[0].ocrBlocks[0].box).toEqual(UPRIGHT[0].box);
-  await expectNoStrayFiles(app, id);
+  await expectNoStrayFiles(app);
 });
 
 test('a page that the user rotated stays so, with its words where they lie', async () => {

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
-
 import { listPages } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { addDocument } from '../support/addDocument';
-import { capture, draftPages, idsOf, markPage, scanOf } from '../support/drafts';
+import { capture, draftPages, idsOf, scanOf } from '../support/drafts';
 import { setVaultLock } from '../support/library';
+import { markPage } from '../support/marks';
 import { renderApp, tap } from '../support/renderApp';
 import { openTestApp, restart, settle } from '../support/testApp';
 

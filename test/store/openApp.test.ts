@@ -1,15 +1,8 @@
 import { listPages } from '@/db/pages';
-import { isDocumentBusy } from '@/db/syncRecords';
+import { isDocumentBusy } from '@/db/sync/syncRecords';
 import { addDocument } from '../support/addDocument';
-import {
-  capture,
-  capturePages,
-  draftPages,
-  fileFaults,
-  idsOf,
-  NO_FILE_FAULTS,
-  scanOf,
-} from '../support/drafts';
+import { capture, capturePages, draftPages, idsOf, scanOf } from '../support/drafts';
+import { fileFaults, NO_FILE_FAULTS } from '../support/fileFaults';
 import { foundTitles, listedTitles } from '../support/library';
 import { openTestApp, restart, settle, type TestApp } from '../support/testApp';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { saveAnnotations } from '@/db/annotations';
+import { replaceAnnotations, saveAnnotations } from '@/db/annotations';
 import { drawAnnotation } from '@/imaging/annotations/drawAnnotation';
 import type { Drawing } from '@/imaging/annotations/typedText';
 import { paintImage } from '@/imaging/images';
@@ -44,6 +44,12 @@ export function annotate(
   const [pageId] = document.pageIds;
   const byPageId = new Map([[pageId, marks.map((each) => ({ ...each, pageId }))]]);
   return db.write((transaction) => saveAnnotations(transaction, document.id, byPageId, 0));
+}
+
+/** Draws one pen stroke on a saved page. */
+export function markPage({ db }: Pick<Core, 'db'>, pageId: string): Promise<void> {
+  const stroke = penStroke([0.1, 0.1, 0.5, 0.5], { pageId });
+  return db.write((transaction) => replaceAnnotations(transaction, pageId, [stroke]));
 }
 
 /** Text within a page's margins. `letterSize` is a share of the page's width. */

@@ -1,8 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { disposing, type Own } from '@/imaging/disposing';
+import { disposing } from '@/imaging/disposing';
 import { encodeJpeg, paintImage } from '@/imaging/images';
 import type { SkiaApi } from '@/imaging/skia';
-import type { Size } from '@/model/geometry';
+import type { Box, Size } from '@/model/geometry';
 
 const QUALITY = 90;
 
@@ -10,13 +10,21 @@ const QUALITY = 90;
 export function paintJpeg(
   skia: SkiaApi,
   size: Size,
-  paint?: (canvas: SkCanvas, own: Own) => void,
+  paint?: (canvas: SkCanvas) => void,
 ): Uint8Array {
   return disposing((own) => {
     const image = paintImage(skia, size, (canvas) => {
       canvas.clear(skia.Color('white'));
-      paint?.(canvas, own);
+      paint?.(canvas);
     });
     return encodeJpeg(own(image), QUALITY).bytes;
+  });
+}
+
+export function fillBox(skia: SkiaApi, canvas: SkCanvas, box: Box, colour: string): void {
+  disposing((own) => {
+    const paint = own(skia.Paint());
+    paint.setColor(skia.Color(colour));
+    canvas.drawRect(skia.XYWHRect(box.x, box.y, box.w, box.h), paint);
   });
 }

@@ -1,6 +1,5 @@
 import type { Services } from '@/services/Services';
 import { openApp, type OpenApp } from '@/store/openApp';
-
 import { createFakeClock } from '../fakes/clock';
 import { createFakeLifecycle } from '../fakes/lifecycle';
 import { afterThisTest } from './cleanUp';
@@ -49,3 +48,12 @@ export async function restart(app: TestApp): Promise<TestApp> {
   const clock = createFakeClock(app.services.clock.now());
   return launch({ ...app.services, clock, lifecycle: createFakeLifecycle() });
 }
+
+export async function setPro(app: TestApp, isPro: boolean): Promise<void> {
+  if (isPro) app.services.billing.grantPro();
+  else app.services.billing.endPro();
+  await settle(app);
+}
+
+export const scansLeft = (app: OpenApp) => app.planStore.getState().scansLeft;
+export const noticeText = (app: OpenApp) => app.messageStore.getState().notice?.text;

@@ -1,16 +1,15 @@
 import { listPages } from '@/db/pages';
 import type { Files } from '@/services/Files';
-
 import { addDocument } from '../support/addDocument';
+import { libraryOf } from '../support/libraryOf';
 import {
   edit,
-  libraryOf,
   openDevice,
   openSyncedPair,
   replacePhoto,
   sync,
   titlesOn,
-} from './devices';
+} from '../support/sync/devices';
 
 type Spoil = (remote: Files, documentId: string) => Promise<void>;
 

@@ -1,7 +1,6 @@
 import { getDocument } from '@/db/documents';
-
 import { DAY, MINUTE } from '../fakes/clock';
-import { edit, openDevice, openSyncedPair, purge, sync, titlesOn } from './devices';
+import { edit, openDevice, openSyncedPair, purge, sync, titlesOn } from '../support/sync/devices';
 
 test('of two edits from the same base the newer wins, and the older is kept as a copy', async () => {
   const { phone, tablet, id } = await openSyncedPair();

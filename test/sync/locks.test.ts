@@ -1,18 +1,17 @@
 import { listVaults } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { DAY, MINUTE } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
+import { libraryOf } from '../support/libraryOf';
 import {
   createRemote,
   edit,
-  libraryOf,
   openDevice,
   openSyncedPair,
   saveVault,
   sync,
   titlesOn,
-} from './devices';
+} from '../support/sync/devices';
 
 /** The documents' bundles are older than the lock, so only the library's bundle tells of it. */
 async function openBeforeLockArrives() {

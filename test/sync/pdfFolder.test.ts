@@ -1,9 +1,16 @@
 import { getDocument } from '@/db/documents';
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { addDocument } from '../support/addDocument';
+import {
+  addNote,
+  edit,
+  openDevice,
+  openSyncedPair,
+  purge,
+  saveVault,
+  sync,
+} from '../support/sync/devices';
 import { settle } from '../support/testApp';
-import { addNote, edit, openDevice, openSyncedPair, purge, saveVault, sync } from './devices';
 
 const pdfOf = (title: string, id: string) => `Flatleaf/${title} [${id.slice(0, 8)}].pdf`;
 const isPdf = (path: string) => path.endsWith('.pdf');

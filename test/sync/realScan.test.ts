@@ -1,13 +1,20 @@
 import { readFileSync } from 'node:fs';
 import { getDocument } from '@/db/documents';
 import { saveSignature } from '@/db/signatures';
-import { signatureMark } from '@/rules/marks/marks';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { afterThisTest } from '../support/cleanUp';
 import { cameraFile, capture, scanOf } from '../support/drafts';
-import { annotate, highlight, penStroke, textBox, zigzagSignature } from '../support/marks';
+import { libraryOf } from '../support/libraryOf';
+import {
+  annotate,
+  highlight,
+  penStroke,
+  placedSignature,
+  textBox,
+  zigzagSignature,
+} from '../support/marks';
+import { createRemote, openDevice, sync } from '../support/sync/devices';
 import { settle, type TestApp } from '../support/testApp';
-import { createRemote, libraryOf, openDevice, sync } from './devices';
 
 /** A photographed invoice and a black and white page, read by the real engine. */
 async function scanTwoPages(app: TestApp): Promise<string> {
@@ -25,12 +32,11 @@ async function scanTwoPages(app: TestApp): Promise<string> {
 async function markAndSign(app: TestApp, id: string): Promise<void> {
   const signature = zigzagSignature();
   await app.db.write((transaction) => saveSignature(transaction, signature));
-  const placed = signatureMark(signature, '#000000', { x: 0.5, y: 0.8 }, { width: 3, height: 4 });
   await annotate(app, (await getDocument(app.db, id))!, [
     highlight([0.1, 0.2, 0.6, 0.2]),
     penStroke([0.1, 0.3, 0.6, 0.35]),
     textBox('Bezahlt ✓ 支払済み'),
-    { ...penStroke([]), points: null, ...placed },
+    placedSignature(signature),
   ]);
 }
 

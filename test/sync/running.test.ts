@@ -1,11 +1,10 @@
 import { getDocument } from '@/db/documents';
 import { ProRequiredError } from '@/rules/plans';
 import { deleteAllData } from '@/store/deleteAllData';
-
 import { addDocument } from '../support/addDocument';
 import { scanOf } from '../support/drafts';
+import { edit, openSyncedPair, sync, titlesOn } from '../support/sync/devices';
 import { openTestApp, restart, settle, type TestApp } from '../support/testApp';
-import { edit, openSyncedPair, sync, titlesOn } from './devices';
 
 async function wait(app: TestApp, seconds: number): Promise<void> {
   for (let second = 0; second < seconds; second++) {

@@ -1,6 +1,6 @@
 import { scanOf } from '../support/drafts';
+import { edit, openSyncedPair, sync } from '../support/sync/devices';
 import type { TestApp } from '../support/testApp';
-import { edit, openSyncedPair, sync } from './devices';
 
 const stateOf = (app: TestApp) => app.syncStatusStore.getState();
 

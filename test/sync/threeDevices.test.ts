@@ -1,13 +1,12 @@
 import { v5 as deriveId } from 'uuid';
-
 import { getDocument } from '@/db/documents';
 import type { Files } from '@/services/Files';
-
+import { libraryOf } from '../support/libraryOf';
 import { seededRandom } from '../support/seededRandom';
-import { libraryOf, openDevice, sync } from './devices';
-import { createLaggingRemote } from './laggingRemote';
-import { createMemoryFiles } from './memoryFiles';
-import { createUser, wordsOf, type Device } from './randomUser';
+import { openDevice, sync } from '../support/sync/devices';
+import { createLaggingRemote } from '../support/sync/laggingRemote';
+import { createMemoryFiles } from '../support/sync/memoryFiles';
+import { createUser, wordsOf, type Device } from '../support/sync/randomUser';
 
 const SEEDS = [1, 12];
 const STEPS = 160;

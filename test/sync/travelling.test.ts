@@ -3,12 +3,11 @@ import { putSignature } from '@/db/signatures';
 import { deleteTag, listTags, putTag } from '@/db/tags';
 import { deleteVault, listVaults } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { addDocument } from '../support/addDocument';
+import { libraryOf } from '../support/libraryOf';
 import {
   addNote,
   edit,
-  libraryOf,
   openDevice,
   openSyncedPair,
   purge,
@@ -16,7 +15,7 @@ import {
   saveVault,
   sync,
   titlesOn,
-} from './devices';
+} from '../support/sync/devices';
 
 const isImage = (path: string) => path.endsWith('.jpg');
 

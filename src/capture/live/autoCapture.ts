@@ -1,8 +1,7 @@
 import type { Corners } from '@/model/geometry';
-
-import { compareInk, type Likeness } from './compareInk';
+import { compareInk, type Likeness } from '../ink/compareInk';
+import { mapInk, type InkMap } from '../ink/inkMap';
 import { findObstacle, isCutOff, type Obstacle } from './findObstacle';
-import { mapInk, type InkMap } from './inkMap';
 import type { LiveFrame } from './LiveFrame';
 import { rememberPage, type PageMemory } from './pageMemory';
 import { inOrderOf, movement } from './steadyOutline';

@@ -1,10 +1,10 @@
-import { areaOf, isInFrame } from '@/imaging/perspective';
 import { FULL_FRAME, type Corners } from '@/model/geometry';
-
+import { areaOf } from '@/rules/geometry/corners';
+import { isInFrame } from '@/rules/geometry/points';
+import { sharpness } from '../sharpness';
 import { lightWithin } from './frameColour';
 import { handCoversPage } from './hands';
 import type { LiveFrame } from './LiveFrame';
-import { sharpness } from './sharpness';
 
 export type Obstacle = 'tooDark' | 'noPage' | 'hand' | 'tooFar' | 'blurred';
 

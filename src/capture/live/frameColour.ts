@@ -1,7 +1,6 @@
 import type { GreyImage } from '@/imaging/GreyImage';
-import { homographyOnto, project } from '@/imaging/perspective';
 import type { Corners, Point } from '@/model/geometry';
-
+import { homographyOnto, project } from '@/rules/geometry/perspective';
 import type { LiveFrame } from './LiveFrame';
 
 /** The two ratios stay the same when a surface is darker, or in shadow. */

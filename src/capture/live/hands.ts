@@ -1,6 +1,5 @@
-import { homographyOnto, project } from '@/imaging/perspective';
 import type { Corners } from '@/model/geometry';
-
+import { homographyOnto, project } from '@/rules/geometry/perspective';
 import { colourAt, paperColour, type Colour } from './frameColour';
 import type { LiveFrame } from './LiveFrame';
 

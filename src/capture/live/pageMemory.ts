@@ -1,5 +1,5 @@
-import { compareInk } from './compareInk';
-import { upsideDown, type InkMap } from './inkMap';
+import { compareInk } from '../ink/compareInk';
+import { upsideDown, type InkMap } from '../ink/inkMap';
 
 /** Knows a photographed page when it sees it again. */
 export interface PageMemory {
@@ -19,7 +19,9 @@ export function rememberPage(photographed: InkMap): PageMemory {
   let search = { stillSince: 0, misses: 0 };
 
   return {
-    follow: (ink) => void (looks = [ink, ...originals]),
+    follow(ink) {
+      looks = [ink, ...originals];
+    },
 
     recognise(ink, stillSince) {
       const [look, ...others] = looks;

@@ -1,5 +1,7 @@
-import { distance, mapCorners, startingAt } from '@/imaging/perspective';
 import type { Corners } from '@/model/geometry';
+import { mapCorners, startingAt } from '@/rules/geometry/corners';
+import { distance } from '@/rules/geometry/points';
+import { clamp } from '@/rules/numbers';
 
 /** The outline outlasts a frame or two in which the page is not found. */
 const LINGER_MS = 300;
@@ -29,7 +31,7 @@ export function createOutlineSteadier(): (found: Corners | null, time: number) =
 
     const from = shown ?? found;
     const to = inOrderOf(from, found);
-    const pull = Math.min(1, Math.max(LEAST_PULL, movement(from, to) / REAL_MOVE));
+    const pull = clamp(movement(from, to) / REAL_MOVE, LEAST_PULL, 1);
     const outline = mapCorners(from, ({ x, y }, index) => ({
       x: x + (to[index].x - x) * pull,
       y: y + (to[index].y - y) * pull,

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-
-import { nextFlagged, type PageFlag } from '@/capture/pageFlags';
+import { nextFlagged, type PageFlag } from '@/capture/review/pageFlags';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { countOf } from '@/rules/plural';
 import { contentColumn, space, TOUCH_TARGET, useColours } from '@/theme';

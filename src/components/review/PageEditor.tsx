@@ -1,22 +1,20 @@
 import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { flagsOf } from '@/capture/pageFlags';
-import { Button, EditorHeader, Screen } from '@/components/ui';
+import { flagsOf } from '@/capture/review/pageFlags';
+import { BottomBar, Button, EditorHeader, Screen } from '@/components/ui';
 import { goBack } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { isEdit, type Draft } from '@/model/draft';
 import type { Corners } from '@/model/geometry';
 import { FILTER_NAMES, type Filter } from '@/model/page';
-
 import { CropEditor } from './crop/CropEditor';
 import { FilterPicker } from './FilterPicker';
 import { FlagBanner } from './FlagBanner';
 import { MoreSheet } from './MoreSheet';
-import { PageStage } from './PageStage';
 import { PageTools } from './PageTools';
 import { PageStrip } from './strip/PageStrip';
+import { SwipeStage } from './SwipeStage';
 import { usePageActions } from './usePageActions';
 import { usePageInView } from './usePageInView';
 
@@ -72,7 +70,7 @@ export function PageEditor({ draft, onSave }: { draft: Draft; onSave(): void }) 
             action={{ label: 'Save', onPress: onSave }}
           />
           <FlagBanner flags={flags} index={index} onShow={show} onCrop={() => setPanel('crop')} />
-          <PageStage page={page} onSwipe={(step) => show(index + step)}>
+          <SwipeStage page={page} onSwipe={(step) => show(index + step)}>
             {offersToAll('filter') && (
               <Button
                 compact
@@ -83,23 +81,25 @@ export function PageEditor({ draft, onSave }: { draft: Draft; onSave(): void }) 
             {offersToAll('rotation') && (
               <Button compact label="Apply rotation to all" onPress={actions.applyRotationToAll} />
             )}
-          </PageStage>
-          <PageStrip
-            pages={pages}
-            flags={flags}
-            indexInView={index}
-            onShow={show}
-            onAdd={actions.addPages}
-          />
-          <FilterPicker chosen={page.filter} onChoose={chooseFilter} />
-          <PageTools
-            canCrop={page.screenCopyPath !== null && page.corners !== null}
-            onCrop={() => setPanel('crop')}
-            onRotate={rotate}
-            onRetake={actions.retake}
-            onDelete={actions.remove}
-            onMore={() => setPanel('more')}
-          />
+          </SwipeStage>
+          <BottomBar>
+            <PageStrip
+              pages={pages}
+              flags={flags}
+              indexInView={index}
+              onShow={show}
+              onAdd={actions.addPages}
+            />
+            <FilterPicker chosen={page.filter} onChoose={chooseFilter} />
+            <PageTools
+              canCrop={page.screenCopyPath !== null && page.corners !== null}
+              onCrop={() => setPanel('crop')}
+              onRotate={rotate}
+              onRetake={actions.retake}
+              onDelete={actions.remove}
+              onMore={() => setPanel('more')}
+            />
+          </BottomBar>
         </Screen>
       </View>
       {panel === 'crop' && page.screenCopyPath && page.corners && (

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-
-import { isReshaped, sameCorners } from '@/capture/draftChanges';
-import { requireRoom } from '@/capture/scanLimits';
-import { listAnnotatedPageIds } from '@/db/pageStates';
+import { isReshaped } from '@/capture/draft/draftChanges';
+import { requireRoom } from '@/capture/draft/scanLimits';
+import { listAnnotatedPageIds } from '@/db/annotations';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMessages } from '@/hooks/useMessages';
 import type { Draft, DraftPage, Placement } from '@/model/draft';
 import { FULL_FRAME, type Corners } from '@/model/geometry';
 import type { Filter } from '@/model/page';
+import { sameCorners } from '@/rules/geometry/corners';
 
 export type PageActions = ReturnType<typeof usePageActions>;
 
@@ -43,7 +43,7 @@ export function usePageActions(draft: Draft, index: number) {
 
   function openCamera(placement: Placement): void {
     requireRoom(draft, placement, planStore.getState());
-    router.push({ pathname: '/camera', params: placement });
+    router.navigate({ pathname: '/camera', params: placement });
   }
 
   return {
@@ -68,7 +68,7 @@ export function usePageActions(draft: Draft, index: number) {
 
     async remove() {
       if (!(await attempt(() => scan.removePage(page.id)))) return;
-      notify(`Page ${index + 1} deleted`, {
+      notify(`Page ${index + 1} deleted.`, {
         label: 'Undo',
         onPress: () => attempt(scan.undoRemove),
       });

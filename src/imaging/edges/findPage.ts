@@ -1,11 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
-
 import { FULL_FRAME, type Corners, type Point } from '@/model/geometry';
+import { isConvex, mapCorners } from '@/rules/geometry/corners';
+import { isInFrame } from '@/rules/geometry/points';
 import type { ModelRunner } from '@/services/ModelRunner';
-
 import type { GreyImage } from '../GreyImage';
 import { sizeOf } from '../images';
-import { isConvex, isInFrame, mapCorners } from '../perspective';
 import type { SkiaApi } from '../skia';
 import { fitToPhoto } from './fitToPhoto';
 import { fromTopLeft } from './fromTopLeft';

@@ -1,10 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
-
 import { FULL_FRAME, type Corners, type Size } from '@/model/geometry';
-
+import { inPixels } from '@/rules/geometry/corners';
+import { homographyOnto, invert, project } from '@/rules/geometry/perspective';
+import { isInFrame } from '@/rules/geometry/points';
 import { disposing } from '../disposing';
-import { readRgba, sizeOf } from '../images';
-import { homographyOnto, inPixels, invert, isInFrame, project } from '../perspective';
+import { sizeOf } from '../images';
+import { readGrey } from '../readGrey';
 import type { SkiaApi } from '../skia';
 import { warpImage } from '../warpImage';
 import { outwardOf, sidesOf } from './lines';
@@ -20,18 +21,18 @@ const PAPER_WHITE = 245;
 /** A side is level or plumb within this many radians, a quarter of a degree. */
 const LEVEL = 0.0044;
 
-/** The green channel, which is most of brightness, at points outside the outline. */
+/** The brightness at points outside the outline. */
 function tonesAround(skia: SkiaApi, picture: SkImage, outline: Corners): number[] {
   const side = SAMPLES_A_SIDE;
   // Not averaged, which would smooth a desk's grain and blur print into the ground.
   const grid = { corners: FULL_FRAME, size: { width: side, height: side } };
-  const rgba = disposing((own) => readRgba(own(warpImage(skia, picture, grid))));
+  const { pixels } = disposing((own) => readGrey(own(warpImage(skia, picture, grid))));
   const toOutline = invert(homographyOnto(outline));
   const tones: number[] = [];
   for (let row = 0; row < side; row++) {
     for (let column = 0; column < side; column++) {
       const point = project(toOutline, { x: (column + 0.5) / side, y: (row + 0.5) / side });
-      if (!isInFrame(point, -CLEARANCE)) tones.push(rgba[4 * (row * side + column) + 1]);
+      if (!isInFrame(point, -CLEARANCE)) tones.push(pixels[row * side + column]);
     }
   }
   return tones;

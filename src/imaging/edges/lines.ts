@@ -1,6 +1,5 @@
 import type { Corners, Point } from '@/model/geometry';
-
-import { cross, distance, subtract } from '../perspective';
+import { cross, distance, subtract } from '@/rules/geometry/points';
 
 /** One side of an outline that runs clockwise. */
 export interface Side {

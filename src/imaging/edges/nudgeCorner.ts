@@ -1,6 +1,5 @@
 import type { Point } from '@/model/geometry';
-
-import { distance, isInFrame } from '../perspective';
+import { distance, isInFrame } from '@/rules/geometry/points';
 import { pointAlong } from './lines';
 import { LAYER, LAYER_COUNT, MAP_SIDE, type PageMaps } from './pageMaps';
 

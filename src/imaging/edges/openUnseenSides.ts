@@ -1,6 +1,7 @@
 import { FULL_FRAME, type Corners, type Point, type Size } from '@/model/geometry';
-
-import { cross, inPixels, mapCorners, subtract } from '../perspective';
+import { inPixels, mapCorners } from '@/rules/geometry/corners';
+import { cross, subtract } from '@/rules/geometry/points';
+import { clamp } from '@/rules/numbers';
 import { directionOf, meet, moveSides, sidesOf, step, type Side } from './lines';
 
 const QUARTER_TURN = Math.PI / 2;
@@ -35,7 +36,7 @@ function headingOf(edges: (Side | null)[], index: number): Point {
   );
   const axis = Math.round(suggested[0] / QUARTER_TURN) * QUARTER_TURN;
   const tilts = suggested.map((angle) => wrapped(angle - axis));
-  const tilt = Math.min(Math.max(0, Math.min(...tilts)), Math.max(...tilts));
+  const tilt = clamp(0, Math.min(...tilts), Math.max(...tilts));
   return { x: Math.cos(axis + tilt), y: Math.sin(axis + tilt) };
 }
 

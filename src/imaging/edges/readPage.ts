@@ -1,6 +1,6 @@
 import type { Corners } from '@/model/geometry';
-
-import { distance, isConvex, mapCorners } from '../perspective';
+import { isConvex, mapCorners } from '@/rules/geometry/corners';
+import { distance } from '@/rules/geometry/points';
 import { fitToOutline } from './fitToOutline';
 import { largestBlob } from './largestBlob';
 import { nudgeCorner } from './nudgeCorner';

@@ -1,6 +1,5 @@
 import type { Corners, Point } from '@/model/geometry';
-
-import { cross, isInFrame, subtract } from '../perspective';
+import { cross, isInFrame, subtract } from '@/rules/geometry/points';
 import { directionOf, meet, pointAlong, type Side } from './lines';
 import { MAP_SIDE } from './pageMaps';
 

@@ -1,8 +1,10 @@
 import { cropPage } from '@/imaging/cropPage';
 import { disposing } from '@/imaging/disposing';
-import { decodeImage, encodeJpeg, readRgba, resizeImage, sizeOf } from '@/imaging/images';
+import { decodeImage, encodeJpeg } from '@/imaging/images';
+import { readGrey } from '@/imaging/readGrey';
+import { shrinkImage } from '@/imaging/shrinkImage';
 import type { SkiaApi } from '@/imaging/skia';
-import { FULL_FRAME, shrinkToFit, type Rotation } from '@/model/geometry';
+import { FULL_FRAME, type Rotation } from '@/model/geometry';
 
 const JPEG_QUALITY = 92;
 
@@ -10,8 +12,6 @@ const JPEG_QUALITY = 92;
 const GLANCE_LONG_SIDE = 128;
 const DARKER_THAN_PAPER = 24;
 const PRINT_SHARE_OF_BLANK_PAGE = 0.005;
-const CHANNELS = 4;
-const GREEN = 1;
 
 export function turnJpeg(skia: SkiaApi, jpeg: Uint8Array, rotation: Rotation): Uint8Array {
   if (rotation === 0) return jpeg;
@@ -23,11 +23,11 @@ export function turnJpeg(skia: SkiaApi, jpeg: Uint8Array, rotation: Rotation): U
 }
 
 export function isBlank(skia: SkiaApi, jpeg: Uint8Array): boolean {
-  const rgba = disposing((own) => {
+  const { pixels } = disposing((own) => {
     const image = own(decodeImage(skia, jpeg));
-    return readRgba(own(resizeImage(skia, image, shrinkToFit(sizeOf(image), GLANCE_LONG_SIDE))));
+    return readGrey(own(shrinkImage(skia, image, GLANCE_LONG_SIDE)));
   });
-  const darkestFirst = rgba.filter((_, index) => index % CHANNELS === GREEN).sort();
+  const darkestFirst = pixels.sort();
   const shadeAt = (share: number) => darkestFirst[Math.floor(share * darkestFirst.length)];
   return shadeAt(0.5) - shadeAt(PRINT_SHARE_OF_BLANK_PAGE) < DARKER_THAN_PAPER;
 }

@@ -1,10 +1,9 @@
-import { findPage, placePage } from '@/capture/draftEdits';
-import type { DraftKeeper } from '@/capture/draftKeeper';
-import { newDraftPage, newScanDraft } from '@/capture/newDraft';
-import { requireRoom } from '@/capture/scanLimits';
+import { findPage, placePage } from '@/capture/draft/draftEdits';
+import type { DraftKeeper } from '@/capture/draft/draftKeeper';
+import { newDraftPage, newScanDraft } from '@/capture/draft/newDraft';
+import { requireRoom } from '@/capture/draft/scanLimits';
 import type { Placement } from '@/model/draft';
 import { usableFilter } from '@/rules/plans';
-
 import type { Core } from '../Core';
 
 interface NewPhoto {

@@ -1,10 +1,9 @@
-import { changePages, movePage, removePage, undoRemove } from '@/capture/draftEdits';
-import type { DraftKeeper } from '@/capture/draftKeeper';
+import { changePages, movePage, removePage, undoRemove } from '@/capture/draft/draftEdits';
+import type { DraftKeeper } from '@/capture/draft/draftKeeper';
 import type { DraftPage } from '@/model/draft';
 import { addRotations, type Corners, type Rotation } from '@/model/geometry';
 import type { Filter } from '@/model/page';
 import { allowsFilter, ProRequiredError } from '@/rules/plans';
-
 import type { Core } from '../Core';
 
 /** Each resolves once its change is stored. */

@@ -2,7 +2,6 @@ import type { Bundle } from '@/model/bundle';
 import type { CloudFolder } from '@/services/CloudDrive';
 import type { Services } from '@/services/Services';
 import type { MayGoOn, SyncProblem } from '@/services/SyncStore';
-
 import { imagePath } from '../imagePath';
 import { cloudImageName, imagesFolderOf, versionThatSent } from './cloudNames';
 import { uploadWhole } from './uploadWhole';
@@ -28,9 +27,9 @@ export function createCloudImages(
         const cloudPath = `${folder}/${cloudName}`;
         // One that this version sent may be left from an attempt that was cut short.
         const wasChecked = image.sentIn !== version.id;
-        if (listed.has(cloudName) && (wasChecked || (await hidden.size(cloudPath)) === image.size))
-          continue;
-
+        const isInCloud =
+          listed.has(cloudName) && (wasChecked || (await hidden.size(cloudPath)) === image.size);
+        if (isInCloud) continue;
         const path = imagePath(documentId, name);
         if ((await files.size(path)) === null) return 'missingImage';
         await uploadWhole(hidden, cloudPath, { files, path });

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   BUNDLE_FORMAT,
   bundleSchema,
@@ -5,19 +6,14 @@ import {
   LIBRARY_BUNDLE_ID,
   type Bundle,
 } from '@/model/bundle';
+import { parseJson } from '@/rules/parseJson';
+
+const newerBundleSchema = z.object({ format: z.number().gt(BUNDLE_FORMAT) });
 
 function isWhole({ content, images }: Bundle): boolean {
   if (content.kind !== 'document') return true;
   const vault = content.entries.find(({ id }) => id === content.document.vaultId);
   return vault?.item?.kind === 'vault' && imageNamesOf(content).every((name) => name in images);
-}
-
-function parseJson(text: string): { format?: unknown } | null {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }
 
 /** Checks what the cloud holds under the name of this document and version. */
@@ -27,7 +23,7 @@ export function parseBundle(
   versionId: string,
 ): Bundle | 'damaged' | 'tooNew' {
   const json = parseJson(text);
-  if (typeof json?.format === 'number' && json.format > BUNDLE_FORMAT) return 'tooNew';
+  if (newerBundleSchema.safeParse(json).success) return 'tooNew';
 
   const { data: bundle } = bundleSchema.safeParse(json);
   if (!bundle || !isWhole(bundle)) return 'damaged';

@@ -1,8 +1,7 @@
 import { placeInView } from '@/capture/live/placeInView';
 import { createOutlineSteadier, movement } from '@/capture/live/steadyOutline';
-import { mapCorners, startingAt } from '@/imaging/perspective';
 import { FULL_FRAME } from '@/model/geometry';
-
+import { mapCorners, startingAt } from '@/rules/geometry/corners';
 import { ON_DESK } from '../../support/live/scenes';
 
 const FRAME = { width: 240, height: 320 };

@@ -1,6 +1,5 @@
-import { mapInk } from '@/capture/live/inkMap';
+import { mapInk } from '@/capture/ink/inkMap';
 import { rememberPage } from '@/capture/live/pageMemory';
-
 import { frameOf, lyingOn, ON_DESK } from '../../support/live/scenes';
 import { typedSheet } from '../../support/live/sheets';
 

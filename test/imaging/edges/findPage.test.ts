@@ -2,18 +2,17 @@ import { cropPage } from '@/imaging/cropPage';
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
 import { paintImage } from '@/imaging/images';
 import { FULL_FRAME } from '@/model/geometry';
-
 import { loadEdgeModel } from '../../../dev/node/edgeModel';
 import { loadSkia } from '../../../dev/node/skia';
 import {
   a4Corners,
   drawPrint,
-  fillBox,
   liveFrameOf,
   photographSheet,
   tonesWithin,
   worstError,
-} from '../../support/edgeScenes';
+} from '../../support/edges/edgeScenes';
+import { fillBox } from '../../support/paint';
 
 let skia;
 let detector;

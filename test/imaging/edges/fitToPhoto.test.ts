@@ -1,9 +1,8 @@
 import { fitToPhoto } from '@/imaging/edges/fitToPhoto';
 import { probeSides } from '@/imaging/edges/probeSides';
-
+import { rectangle } from '@/rules/geometry/corners';
 import { loadSkia } from '../../../dev/node/skia';
-import { rectangle } from '../../support/edgeMaps';
-import { photographSheet, worstError } from '../../support/edgeScenes';
+import { photographSheet, worstError } from '../../support/edges/edgeScenes';
 
 const PAGE = rectangle(0.1, 0.1, 0.9, 0.9);
 

@@ -1,10 +1,9 @@
 import { isPrintedBox } from '@/imaging/edges/isPrintedBox';
 import { probeSides } from '@/imaging/edges/probeSides';
 import { paintImage } from '@/imaging/images';
-
+import { rectangle } from '@/rules/geometry/corners';
 import { loadSkia } from '../../../dev/node/skia';
-import { rectangle } from '../../support/edgeMaps';
-import { fillBox } from '../../support/edgeScenes';
+import { fillBox } from '../../support/paint';
 
 async function probeSquare({ outside, line, inside }) {
   const skia = await loadSkia();

@@ -1,9 +1,9 @@
 import { fromTopLeft } from '@/imaging/edges/fromTopLeft';
 import { searchPhoto } from '@/imaging/edges/searchPhoto';
-
+import { rectangle } from '@/rules/geometry/corners';
 import { loadSkia } from '../../../dev/node/skia';
-import { mapsOf, rectangle } from '../../support/edgeMaps';
-import { photographSheet, SMALL_PHOTO, worstError } from '../../support/edgeScenes';
+import { mapsOf } from '../../support/edges/edgeMaps';
+import { photographSheet, SMALL_PHOTO, worstError } from '../../support/edges/edgeScenes';
 
 /** A centred square is its own mirror image, so both runs of a look can give the same answer. */
 const square = (side) => rectangle(0.5 - side / 2, 0.5 - side / 2, 0.5 + side / 2, 0.5 + side / 2);

@@ -1,6 +1,5 @@
 import { seenSides } from '@/imaging/edges/seenSides';
-
-import { rectangle } from '../../support/edgeMaps';
+import { rectangle } from '@/rules/geometry/corners';
 
 const SMALL = rectangle(0.3, 0.3, 0.7, 0.7);
 const LARGE = rectangle(0.1, 0.1, 0.9, 0.9);

@@ -1,8 +1,8 @@
 import type { Sight } from '@/capture/live/autoCapture';
 import { createLiveScanner, type CaptureMode } from '@/capture/live/liveScanner';
-import { mapCorners } from '@/imaging/perspective';
 import type { Corners } from '@/model/geometry';
-
+import { mapCorners } from '@/rules/geometry/corners';
+import { clampToPhoto } from '@/rules/geometry/points';
 import { seededRandom } from '../seededRandom';
 import { frameOf, ON_DESK, type Scene } from './scenes';
 
@@ -15,7 +15,6 @@ const DETECTOR_ERROR = 0.006;
 export function createHandheldCamera(seed: number) {
   const random = seededRandom(seed);
   const off = (range: number) => (random() - 0.5) * range;
-  const withinFrame = (share: number) => Math.max(0, Math.min(1, share));
   let count = 0;
 
   return (scene: Scene) => {
@@ -24,10 +23,9 @@ export function createHandheldCamera(seed: number) {
       x: x + shake.x,
       y: y + shake.y,
     }));
-    const found = mapCorners(corners, ({ x, y }) => ({
-      x: withinFrame(x + off(DETECTOR_ERROR)),
-      y: withinFrame(y + off(DETECTOR_ERROR)),
-    }));
+    const found = mapCorners(corners, ({ x, y }) =>
+      clampToPhoto({ x: x + off(DETECTOR_ERROR), y: y + off(DETECTOR_ERROR) }),
+    );
     return { frame: frameOf({ ...scene, corners }, count++), found };
   };
 }

@@ -1,13 +1,14 @@
 import type { LiveFrame } from '@/capture/live/LiveFrame';
 import type { GreyImage } from '@/imaging/GreyImage';
-import { homographyOnto, invert, mapCorners, project } from '@/imaging/perspective';
 import { FULL_FRAME, type Box, type Corners, type Point } from '@/model/geometry';
-
+import { mapCorners } from '@/rules/geometry/corners';
+import { homographyOnto, invert, project } from '@/rules/geometry/perspective';
+import { clamp } from '@/rules/numbers';
 import { liveFrameFromRgba } from '../../../dev/shared/liveFrame';
 import { seededRandom } from '../seededRandom';
 import { SHEET, type Rgb, type Sheet } from './sheets';
 
-const { abs, floor, hypot, max, min } = Math;
+const { abs, floor, hypot, max } = Math;
 
 const FRAME = { width: 240, height: 320 };
 const NOISE = 5;
@@ -85,7 +86,7 @@ export function frameOf(scene: Scene, seed = 0): LiveFrame {
     const x = ((at % FRAME.width) + 0.5) / FRAME.width;
     const y = (floor(at / FRAME.width) + 0.5) / FRAME.height;
     const { colour, ink } = surfaceAt(scene, project(toPage, { x, y }));
-    const shade = 1 - 0.45 * max(0, min(1, ((x + y) / 2 - shadow) * 60));
+    const shade = 1 - 0.45 * clamp(((x + y) / 2 - shadow) * 60, 0, 1);
     const noise = (random() - 0.5) * NOISE;
     for (let channel = 0; channel < 3; channel++) {
       rgba[4 * at + channel] = colour[channel] * light[channel] * shade * (1 - ink) + noise;

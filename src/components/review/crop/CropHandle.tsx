@@ -5,9 +5,9 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-
-import { clampToPhoto, moveCorner } from '@/capture/moveCorner';
+import { moveCorner } from '@/capture/review/moveCorner';
 import type { Corners, Size } from '@/model/geometry';
+import { clampToPhoto } from '@/rules/geometry/points';
 import { radius, useColours } from '@/theme';
 
 /** What a thumb can grab is much larger than the ring that it sees. */

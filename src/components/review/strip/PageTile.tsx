@@ -6,17 +6,15 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-
-import type { PageFlag } from '@/capture/pageFlags';
-import { Icon, Tappable, Text } from '@/components/ui';
+import type { PageFlag } from '@/capture/review/pageFlags';
+import { Icon, PageButton } from '@/components/ui';
 import type { DraftPage } from '@/model/draft';
-import { opacity, radius, space, useColours } from '@/theme';
-
+import { opacity, PAGE_TILE, space, useColours } from '@/theme';
 import { FLAG_TEXTS } from '../FlagBanner';
 import { PageThumbnail } from '../PageThumbnail';
 import { SLOT_WIDTH, slotDuringDrag, TILE } from './stripLayout';
 
-const BORDER = 2;
+const BORDER = PAGE_TILE.borderWidth;
 const PICTURE = { width: TILE.width - 2 * BORDER, height: TILE.height - 2 * BORDER };
 const SLIDE = { duration: 150 };
 
@@ -56,34 +54,22 @@ export const PageTile = memo(function PageTile(props: PageTileProps) {
 
   return (
     <Animated.View style={[styles.slot, slide, index === liftedIndex && styles.lifted]}>
-      <Tappable
+      <PageButton
         label={flag ? `Page ${index + 1}. ${FLAG_TEXTS[flag]}` : `Page ${index + 1}`}
-        aria-selected={isInView}
+        number={index + 1}
+        isInView={isInView}
         accessibilityActions={MOVES.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={move}
         onPress={() => onShow(index)}
-        style={[
-          styles.tile,
-          {
-            backgroundColor: colours.inset,
-            borderColor: colours[isInView ? 'primary' : 'divider'],
-          },
-        ]}
       >
         <PageThumbnail page={page} size={PICTURE} />
-        <View
-          style={[styles.number, { backgroundColor: colours[isInView ? 'primary' : 'stageTile'] }]}
-        >
-          <Text variant="badge" colour={isInView ? 'onPrimary' : 'onStage'} inBar>
-            {index + 1}
-          </Text>
-        </View>
+
         {flag && (
           <View style={[styles.flag, { backgroundColor: colours.outlineSeeking }]}>
             <Icon name="warning" size={14} colour="ink" />
           </View>
         )}
-      </Tappable>
+      </PageButton>
     </Animated.View>
   );
 });
@@ -91,13 +77,6 @@ export const PageTile = memo(function PageTile(props: PageTileProps) {
 const styles = StyleSheet.create({
   slot: { width: SLOT_WIDTH },
   lifted: { opacity: opacity.disabled },
-  tile: { ...TILE, overflow: 'hidden', borderWidth: BORDER, borderRadius: radius.thumbnail },
-  number: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    paddingHorizontal: 5,
-    borderTopRightRadius: space.xs,
-  },
+
   flag: { position: 'absolute', top: 0, right: 0, padding: 2, borderBottomLeftRadius: space.xs },
 });
