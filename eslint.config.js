@@ -39,9 +39,13 @@ module.exports = defineConfig([
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    // A log line could hold a document's text.
     files: ['index.tsx', 'app/**', 'src/**', 'modules/**'],
-    rules: { 'no-console': 'error' },
+    rules: {
+      // A log line could hold a document's text.
+      'no-console': 'error',
+      // Only the stores' billing and the cloud library reach the network.
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
+    },
   },
   forbid(['index.tsx', 'modules/**'], [standIns]),
   forbid(['app/**', 'src/**'], [standIns, phoneServices]),

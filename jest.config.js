@@ -13,6 +13,8 @@ module.exports = {
       moduleNameMapper,
       transformIgnorePatterns: [`/node_modules/(?!${esModules}|expo/virtual)`],
     },
+    { displayName: 'preview', testMatch: ['<rootDir>/test/preview/*.preview.ts'] },
+    { displayName: 'release', testMatch: ['<rootDir>/test/release/*.release.ts'] },
     {
       displayName: 'screens',
       preset: 'jest-expo',
