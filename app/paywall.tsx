@@ -5,6 +5,8 @@ import { useStore } from 'zustand';
 
 import { Offer } from '@/components/paywall/Offer';
 import { PlanComparison } from '@/components/paywall/PlanComparison';
+import { PurchaseBar } from '@/components/paywall/PurchaseBar';
+import { usePurchase } from '@/components/paywall/usePurchase';
 import { ALLOWANCES, isAllowance } from '@/components/paywall/wording';
 import { BandHeader, IconButton, Screen, ScrollBody, Text } from '@/components/ui';
 import { goBack } from '@/hooks/navigation';
@@ -16,6 +18,8 @@ const GENERAL_HEADLINE = 'No limits and no watermark. Still no account.';
 
 export default function PaywallScreen() {
   const { reason } = useLocalSearchParams();
+  const limit = isAllowance(reason) ? reason : undefined;
+  const purchase = usePurchase();
   const isPro = useStore(useApp().planStore, (state) => state.isPro);
   const { notify } = useMessages();
   const colours = useColours();
@@ -46,13 +50,14 @@ export default function PaywallScreen() {
           <IconButton icon="close" label="Close" variant="band" onPress={goBack} />
         </View>
         <Text colour="onBand" inBar>
-          {isAllowance(reason) ? ALLOWANCES[reason].headline : GENERAL_HEADLINE}
+          {limit ? ALLOWANCES[limit].headline : GENERAL_HEADLINE}
         </Text>
       </BandHeader>
       <ScrollBody>
-        <PlanComparison />
-        <Offer />
+        <PlanComparison highlighted={limit} />
+        <Offer purchase={purchase} />
       </ScrollBody>
+      <PurchaseBar purchase={purchase} />
     </Screen>
   );
 }

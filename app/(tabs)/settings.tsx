@@ -32,7 +32,7 @@ export default function SettingsScreen() {
         <SwitchRow
           icon="aperture-outline"
           title="Auto-capture"
-          subtitle="Takes the photo once the page is still"
+          subtitle="Scans once the page is still"
           value={autoCapture}
           onChange={setAutoCapture}
         />

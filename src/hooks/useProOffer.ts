@@ -1,22 +1,20 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 
 import type { Allowance } from '@/rules/plans';
 
 import { openPaywall } from './navigation';
 import { useApp } from './useApp';
+import { useOnFocus } from './useOnFocus';
 
 /** Opens the Paywall for a choice that needs Pro, and makes that choice if the user comes back with it. */
 export function useProOffer(): (reason: Allowance, choose: () => unknown) => void {
   const { planStore } = useApp();
   const waitingChoice = useRef<() => unknown>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (planStore.getState().isPro) waitingChoice.current?.();
-      waitingChoice.current = null;
-    }, [planStore]),
-  );
+  useOnFocus(() => {
+    if (planStore.getState().isPro) waitingChoice.current?.();
+    waitingChoice.current = null;
+  });
 
   return (reason, choose) => {
     waitingChoice.current = choose;

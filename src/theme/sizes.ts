@@ -26,6 +26,3 @@ export const contentColumn = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
-
-/** The same for a row of tools, which stays about as wide as on a large phone. */
-export const toolColumn = { ...contentColumn, maxWidth: 480 } as const;

@@ -8,62 +8,24 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getDocument } from '@/db/documents';
 
 import { addDocument } from '../support/addDocument';
-import { FRAME_MS } from '../support/live/film';
-import { frameOf, ON_DESK, type Scene } from '../support/live/scenes';
-import { typedSheet } from '../support/live/sheets';
+import {
+  findReview,
+  findShutter,
+  firstPage,
+  openBatch,
+  openCamera,
+  openFromReview,
+  passingHand,
+  pointAt,
+  secondPage,
+  untilCameraStops,
+} from '../support/cameraScreen';
+import { type Scene } from '../support/live/scenes';
 import { renderApp, tap } from '../support/renderApp';
-import { draftPageIds, takePhotos } from '../support/takePhotos';
-import { openTestApp, settle, type TestApp } from '../support/testApp';
+import { draftPageIds } from '../support/takePhotos';
+import { openTestApp, settle } from '../support/testApp';
 
 jest.mock('expo-haptics');
-
-const firstPage: Scene = { sheet: typedSheet(1) };
-const secondPage: Scene = { sheet: typedSheet(2) };
-const passingHand: Scene = { ...firstPage, hand: { skin: [90, 60, 45], reach: 0.6, width: 0.25 } };
-
-const findReview = () => screen.findByRole('button', { name: 'Save' });
-const findShutter = () =>
-  screen.findByRole('button', { name: 'Take photo', disabled: false, busy: false });
-
-async function openCamera({ pro = false } = {}): Promise<TestApp> {
-  jest.clearAllMocks();
-  const app = await openTestApp({ pro });
-  app.services.edgeDetector.corners = ON_DESK;
-  await renderApp(app, '/camera');
-  await findShutter();
-  return app;
-}
-
-async function openBatch(pages = 0): Promise<TestApp> {
-  const app = await openCamera({ pro: true });
-  await tap('Batch');
-  await screen.findByText('0 of 50 pages');
-  await takePhotos(app, pages);
-  return app;
-}
-
-/** Goes from Review of a one-page scan back to the camera. */
-async function openFromReview(placement: 'retake' | 'insertBefore') {
-  const app = await openCamera({ pro: true });
-  await tap('Take photo');
-  await findReview();
-  const [pageId] = draftPageIds(app);
-  router.push({ pathname: '/camera', params: { [placement]: pageId } });
-  await findShutter();
-  return { app, pageId };
-}
-
-async function pointAt({ services }: TestApp, scene: Scene, frames = 10): Promise<void> {
-  const frame = frameOf(scene);
-  for (let shown = 0; shown < frames; shown++) {
-    await services.camera.show(frame);
-    services.clock.advance(FRAME_MS);
-  }
-}
-
-function untilCameraStops({ services }: TestApp): Promise<void> {
-  return waitFor(() => expect(services.camera.isRunning()).toBe(false));
-}
 
 describe('capturing', () => {
   test('a page held still is captured with a buzz, and Review opens', async () => {
@@ -221,6 +183,15 @@ describe('the free plan', () => {
     expect(await screen.findByRole('button', { name: /Batch/ })).not.toBeSelected();
   });
 
+  test('buying Pro for Batch turns it on', async () => {
+    await openCamera();
+
+    await tap('Batch, needs Pro');
+    await tap('Start 7-day free trial');
+
+    expect(await screen.findByText('0 of 50 pages')).toBeOnTheScreen();
+  });
+
   test('a link to the camera with no scans left opens the Paywall', async () => {
     const app = await openTestApp();
     for (const scanId of 'abcde') await app.planStore.getState().chargeScan(scanId);
@@ -229,120 +200,5 @@ describe('the free plan', () => {
 
     expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
     expect(app.services.camera.isRunning()).toBe(false);
-  });
-});
-
-describe('leaving', () => {
-  test('Close discards the pages once the user has confirmed', async () => {
-    const app = await openBatch(2);
-
-    await tap('Close');
-    await tap('Discard');
-
-    await untilCameraStops(app);
-    expect(draftPageIds(app)).toEqual([]);
-  });
-
-  test('the back button asks too, and nothing is captured behind the question', async () => {
-    const app = await openBatch(1);
-
-    app.services.lifecycle.pressBackButton();
-    await screen.findByText('Discard this scan?');
-    await pointAt(app, firstPage);
-    await tap('Keep');
-
-    await findShutter();
-    expect(draftPageIds(app)).toHaveLength(1);
-  });
-
-  test('Close returns to Review without a question when the user came from there', async () => {
-    const { app, pageId } = await openFromReview('insertBefore');
-
-    await tap('Close');
-
-    await findReview();
-    expect(draftPageIds(app)).toEqual([pageId]);
-  });
-
-  test('Done waits for a photo that is still being taken', async () => {
-    const app = await openBatch(1);
-    const { camera } = app.services;
-    const uri = await camera.takePhoto();
-    let finishPhoto = () => {};
-    camera.takePhoto.mockReturnValueOnce(new Promise((done) => (finishPhoto = () => done(uri))));
-
-    await tap('Take photo');
-    await tap('Done');
-    await screen.findByRole('button', { name: 'Take photo', busy: true });
-    finishPhoto();
-
-    await findReview();
-    expect(draftPageIds(app)).toHaveLength(2);
-  });
-});
-
-describe('trouble', () => {
-  test('the camera is off in the background, and does not repeat the page afterwards', async () => {
-    const app = await openBatch();
-    await pointAt(app, firstPage);
-    await screen.findByText('1 of 50 pages');
-
-    app.services.lifecycle.enter('background');
-    await untilCameraStops(app);
-    app.services.lifecycle.enter('active');
-    await findShutter();
-    await pointAt(app, firstPage);
-
-    expect(app.services.camera.takePhoto).toHaveBeenCalledTimes(1);
-  });
-
-  test('during a call the screen says that it is waiting, and then carries on', async () => {
-    const { services } = await openBatch();
-
-    services.camera.report('interrupted');
-    await screen.findByText(/The camera is busy/);
-    services.camera.resume();
-
-    expect(await findShutter()).toBeEnabled();
-  });
-
-  test('a camera that failed can be started again, with the batch intact', async () => {
-    const { services } = await openBatch(2);
-
-    services.camera.report('failed');
-    await tap('Try again');
-
-    expect(await screen.findByText('2 of 50 pages')).toBeOnTheScreen();
-  });
-
-  test('a revoked permission leaves a way on to Review', async () => {
-    const app = await openBatch(2);
-
-    app.services.camera.permitted = false;
-    app.services.lifecycle.enter('active');
-    await tap('Review 2 pages');
-
-    await findReview();
-    expect(draftPageIds(app)).toHaveLength(2);
-  });
-
-  test('a full disk is named, and the pages so far are kept', async () => {
-    const app = await openBatch(1);
-    app.services.camera.takePhoto.mockRejectedValueOnce(new Error('ENOSPC'));
-
-    await tap('Take photo');
-
-    expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
-    expect(draftPageIds(app)).toHaveLength(1);
-  });
-
-  test('the shutter works when the detector does not', async () => {
-    const app = await openCamera();
-    app.services.edgeDetector.findInFrame = () => Promise.reject(new Error('No model'));
-
-    await pointAt(app, firstPage);
-    await tap('Take photo');
-
-    expect(await findReview()).toBeOnTheScreen();
   });
 });

@@ -11,12 +11,13 @@ test('the plans are compared', async () => {
   expect(await screen.findByLabelText('Scans a day. Free: 5. Pro: No limit.')).toBeOnTheScreen();
 });
 
-test('the renewal terms name the chosen product’s price', async () => {
+test('the terms name the chosen product’s price, and say that it renews', async () => {
   await renderApp(await openTestApp(), '/paywall');
 
   await tap('Monthly, $4.99 a month', 'radio');
 
-  expect(await screen.findByText(/then \$4\.99 a month.*Renews automatically/)).toBeOnTheScreen();
+  expect(await screen.findByText('Free for 7 days, then $4.99 a month')).toBeOnTheScreen();
+  expect(screen.getByText(/Renews automatically/)).toBeOnTheScreen();
 });
 
 test('someone who has had the trial is not offered it again', async () => {

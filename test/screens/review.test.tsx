@@ -78,6 +78,17 @@ describe('a page', () => {
     await waitFor(() => expect(idsOf(draftPages(app))).toEqual(ids));
   });
 
+  test('opens one camera for a double tap on Retake', async () => {
+    await reviewing(1);
+    const retake = await screen.findByRole('button', { name: 'Retake' });
+
+    fireEvent.press(retake);
+    fireEvent.press(retake);
+    await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+    expect(screen.getAllByText('Retake page', { includeHiddenElements: true }).length).toBe(1);
+  });
+
   test('is retaken in place through the camera', async () => {
     const { app, ids } = await reviewing(2);
 

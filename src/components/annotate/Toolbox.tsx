@@ -7,7 +7,7 @@ import { useApp } from '@/hooks/useApp';
 import { retype, textMark } from '@/imaging/annotations/textMark';
 import type { Annotation, Signature } from '@/model/annotation';
 import { signatureMark, type NewMark } from '@/rules/marks/marks';
-import { space, toolColumn, TOUCH_TARGET } from '@/theme';
+import { contentColumn, space, TOUCH_TARGET } from '@/theme';
 import { INK_COLOURS } from '@/theme/marks';
 import { BrushOptions } from './BrushOptions';
 import { SelectionOptions } from './SelectionOptions';
@@ -90,7 +90,7 @@ export function Toolbox({ editor, tools, view }: ToolboxProps) {
 
 const styles = StyleSheet.create({
   options: {
-    ...toolColumn,
+    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, IconButton } from '@/components/ui';
+import { BottomBar, Button, Chip, IconButton } from '@/components/ui';
 import type { ScanSession } from '@/hooks/camera/useScanSession';
 import { useSetting } from '@/hooks/useSetting';
 import { contentColumn, space } from '@/theme';
 
 import { LastPage } from './LastPage';
+import { STATUS_PILL_ROOM } from './StatusPill';
 
 interface CameraControlsProps {
   session: ScanSession;
@@ -20,10 +21,10 @@ export function CameraControls({ session, onDone, children }: CameraControlsProp
   const { lastPage, isBatch, isRetake } = session;
 
   return (
-    <View style={styles.controls}>
+    <BottomBar headroom={STATUS_PILL_ROOM} style={styles.controls}>
       <View style={styles.row}>
         <Chip
-          label="Auto"
+          label={isAuto ? 'Auto' : 'Auto off'}
           spokenLabel="Auto-capture"
           icon={isAuto ? 'scan' : 'scan-outline'}
           selected={isAuto}
@@ -55,7 +56,7 @@ export function CameraControls({ session, onDone, children }: CameraControlsProp
           {session.pageCount > 0 && !isRetake && <Button compact label="Done" onPress={onDone} />}
         </View>
       </View>
-    </View>
+    </BottomBar>
   );
 }
 

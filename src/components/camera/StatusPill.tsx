@@ -8,6 +8,9 @@ import { radius, space, useColours } from '@/theme';
 /** A status that passes sooner is not spoken, or a screen reader would never stop talking. */
 const SPEAK_AFTER_MS = 700;
 
+/** What the pill takes up at the foot of the viewfinder. */
+export const STATUS_PILL_ROOM = 52;
+
 export interface StatusPillProps {
   text: string;
   /** Makes the pill a button. */

@@ -10,7 +10,7 @@ export function EmptyLibrary({ isVault, hasOlderDocuments }: EmptyLibraryProps) 
   const startScan = useStartScan();
   const title = isVault ? 'Nothing in this vault' : 'No scans yet';
   const message = isVault
-    ? 'Scan while it is open, or move a document here.'
+    ? 'Scans go here while it is open. You can also move documents into it.'
     : 'Point the camera at paper and get a searchable PDF that stays on this device.';
 
   return (

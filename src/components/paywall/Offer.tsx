@@ -1,44 +1,15 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Loading, Text } from '@/components/ui';
-import { useApp } from '@/hooks/useApp';
-import type { PurchaseOutcome } from '@/services/Billing';
 
 import { ProductCard } from './ProductCard';
-import { renewalTerms } from './wording';
+import type { Purchase } from './usePurchase';
+import { RENEWAL_TERMS } from './wording';
 
-const UNREACHABLE = 'The store cannot be reached. Check your connection and try again.';
-const NOTHING_TO_RESTORE = 'This store account has no Flatleaf Pro subscription to restore.';
-
-const OUTCOME_MESSAGES: Record<PurchaseOutcome, string | null> = {
-  purchased: null,
-  cancelled: 'The purchase was cancelled. You have not been charged.',
-  pending: 'The purchase is waiting for approval or payment. Pro starts once it goes through.',
-  refused: 'The store refused the purchase. Check the payment method in your store account.',
-};
-
-/** The store's products, with the buttons that buy or restore one. */
-export function Offer() {
-  const { services, planStore } = useApp();
-  const products = useQuery({ queryKey: ['products'], queryFn: () => services.billing.products() });
-  const [chosenIndex, setChosenIndex] = useState(0);
-  const [message, setMessage] = useState<string | null>(null);
-  const chosen = products.data?.[chosenIndex];
-
-  const reporting = { onMutate: () => setMessage(null), onError: () => setMessage(UNREACHABLE) };
-  const purchase = useMutation({
-    ...reporting,
-    mutationFn: (productId: string) => planStore.getState().purchase(productId),
-    onSuccess: (outcome) => setMessage(OUTCOME_MESSAGES[outcome]),
-  });
-  const restore = useMutation({
-    ...reporting,
-    mutationFn: () => planStore.getState().restore(),
-    onSuccess: () => setMessage(planStore.getState().isPro ? null : NOTHING_TO_RESTORE),
-  });
+/** The store's products to choose from, with their terms. */
+export function Offer({ purchase }: { purchase: Purchase }) {
+  const { products, chosen } = purchase;
 
   return (
     <>
@@ -56,33 +27,22 @@ export function Offer() {
           key={product.id}
           product={product}
           chosen={product === chosen}
-          onPress={() => setChosenIndex(index)}
+          onPress={() => purchase.choose(index)}
         />
       ))}
-      {message !== null && (
-        <Banner icon="alert-circle-outline" tone="warning" text={message} announced />
-      )}
       {chosen && (
-        <>
-          <Button
-            label={chosen.trialDays ? `Start ${chosen.trialDays}-day free trial` : 'Subscribe'}
-            onPress={() => purchase.mutate(chosen.id)}
-            busy={purchase.isPending}
-            disabled={restore.isPending}
-          />
-          <Text variant="caption" colour="muted" centred>
-            {renewalTerms(chosen)}
-          </Text>
-        </>
+        <Text variant="caption" colour="muted" centred>
+          {RENEWAL_TERMS}
+        </Text>
       )}
       <View style={styles.links}>
         <Button
           compact
           variant="plain"
           label="Restore"
-          onPress={restore.mutate}
-          busy={restore.isPending}
-          disabled={purchase.isPending}
+          onPress={purchase.restore}
+          busy={purchase.isRestoring}
+          disabled={purchase.isBuying}
         />
         <Button
           compact

@@ -24,8 +24,14 @@ function Cell({ tier, allowance }: { tier: keyof typeof PLANS; allowance: Allowa
   );
 }
 
-function AllowanceRow({ allowance }: { allowance: Allowance }) {
-  const borderColor = useColours().divider;
+function AllowanceRow({
+  allowance,
+  isHighlighted,
+}: {
+  allowance: Allowance;
+  isHighlighted: boolean;
+}) {
+  const { divider: borderColor, primaryTint } = useColours();
   const { row } = ALLOWANCES[allowance];
   const free = describeAllowance(PLANS.free, allowance);
   const pro = describeAllowance(PLANS.pro, allowance);
@@ -34,9 +40,14 @@ function AllowanceRow({ allowance }: { allowance: Allowance }) {
     <View
       accessible
       aria-label={`${row}. Free: ${free}. Pro: ${pro}.`}
-      style={[styles.row, styles.ruled, { borderColor }]}
+      style={[
+        styles.row,
+        styles.ruled,
+        { borderColor },
+        isHighlighted && { backgroundColor: primaryTint },
+      ]}
     >
-      <Text variant="supporting" style={styles.name}>
+      <Text variant="supporting" inBar style={styles.name}>
         {row}
       </Text>
       <Cell tier="free" allowance={allowance} />
@@ -45,7 +56,8 @@ function AllowanceRow({ allowance }: { allowance: Allowance }) {
   );
 }
 
-export function PlanComparison() {
+/** `highlighted` is the limit that the user ran into. */
+export function PlanComparison({ highlighted }: { highlighted?: Allowance }) {
   const allowances = Object.keys(ALLOWANCES).filter(isAllowance);
   return (
     <View>
@@ -59,7 +71,11 @@ export function PlanComparison() {
         </Text>
       </View>
       {allowances.map((allowance) => (
-        <AllowanceRow key={allowance} allowance={allowance} />
+        <AllowanceRow
+          key={allowance}
+          allowance={allowance}
+          isHighlighted={allowance === highlighted}
+        />
       ))}
     </View>
   );
@@ -68,6 +84,6 @@ export function PlanComparison() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 30, paddingVertical: space.xs },
   ruled: { borderTopWidth: 1 },
-  name: { flex: 2 },
+  name: { flex: 1.7, marginLeft: space.sm },
   cell: { flex: 1, alignItems: 'center' },
 });

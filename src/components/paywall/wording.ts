@@ -38,8 +38,10 @@ export function describeAllowance(plan: Plan, allowance: Allowance): string {
   return allowance === 'historyDays' ? countOf(value, 'day') : String(value);
 }
 
-export function renewalTerms({ price, period, trialDays }: Product): string {
+export function describeCost({ price, period, trialDays }: Product): string {
   const cost = `${price} a ${period}`;
-  const start = trialDays ? `Free for ${countOf(trialDays, 'day')}, then ${cost}` : cost;
-  return `${start}, charged to your store account. Renews automatically unless you cancel at least 24 hours before the period ends.`;
+  return trialDays ? `Free for ${countOf(trialDays, 'day')}, then ${cost}` : cost;
 }
+
+export const RENEWAL_TERMS =
+  'Charged to your store account. Renews automatically unless you cancel at least 24 hours before the period ends.';

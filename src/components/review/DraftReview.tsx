@@ -20,7 +20,11 @@ export function DraftReview({ onSave }: { onSave(draft: Draft): void }) {
     <Screen>
       <EditorHeader title="Review" onClose={goBack} />
       <EmptyState icon="scan-outline" title="No pages" message="Scan a page to see it here.">
-        <Button label="Scan a page" icon="camera-outline" onPress={() => router.push('/camera')} />
+        <Button
+          label="Scan a page"
+          icon="camera-outline"
+          onPress={() => router.navigate('/camera')}
+        />
       </EmptyState>
     </Screen>
   );

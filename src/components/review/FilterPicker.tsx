@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, labelWithPro, ProBadge, Tappable, Text, type IconName } from '@/components/ui';
 import { usePlan } from '@/hooks/usePlan';
+import { useProOffer } from '@/hooks/useProOffer';
 import { FILTER_NAMES, FILTERS, type Filter } from '@/model/page';
 import { allowsFilter } from '@/rules/plans';
 import { contentColumn, radius, space, useColours } from '@/theme';
@@ -23,8 +24,14 @@ interface FilterPickerProps {
 export function FilterPicker({ chosen, onChoose }: FilterPickerProps) {
   const colours = useColours();
   const plan = usePlan();
+  const offerPro = useProOffer();
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForIcons = width / fontScale >= LEAST_WIDTH_FOR_ICONS;
+
+  function choose(filter: Filter): void {
+    if (allowsFilter(plan, filter)) onChoose(filter);
+    else offerPro('enhancedFilter', () => onChoose(filter));
+  }
 
   return (
     <View role="radiogroup" aria-label="Filter" style={styles.row}>
@@ -41,7 +48,7 @@ export function FilterPicker({ chosen, onChoose }: FilterPickerProps) {
             role="radio"
             aria-checked={isChosen}
             label={labelWithPro(FILTER_NAMES[filter], needsPro)}
-            onPress={() => onChoose(filter)}
+            onPress={() => choose(filter)}
             style={[styles.tile, look]}
           >
             {hasRoomForIcons && <Icon name={ICONS[filter]} size={18} colour={content} />}

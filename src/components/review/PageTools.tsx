@@ -1,7 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { ActionTile } from '@/components/ui';
-import { contentColumn, space } from '@/theme';
+import { ActionRow, ActionTile } from '@/components/ui';
 
 interface PageToolsProps {
   canCrop: boolean;
@@ -21,23 +18,12 @@ export function PageTools({
   onMore,
 }: PageToolsProps) {
   return (
-    <View style={styles.row}>
+    <ActionRow>
       <ActionTile icon="crop-outline" label="Crop" disabled={!canCrop} onPress={onCrop} />
       <ActionTile icon="refresh-outline" label="Rotate" onPress={onRotate} />
       <ActionTile icon="camera-outline" label="Retake" onPress={onRetake} />
       <ActionTile icon="trash-outline" label="Delete" tone="danger" onPress={onDelete} />
       <ActionTile icon="ellipsis-horizontal" label="More" onPress={onMore} />
-    </View>
+    </ActionRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    ...contentColumn,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-    paddingHorizontal: space.md,
-  },
-});

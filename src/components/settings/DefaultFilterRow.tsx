@@ -1,6 +1,6 @@
 import { ChoiceRow } from '@/components/ui';
-import { openPaywall } from '@/hooks/navigation';
 import { usePlan } from '@/hooks/usePlan';
+import { useProOffer } from '@/hooks/useProOffer';
 import { useSetting } from '@/hooks/useSetting';
 import { FILTER_NAMES, FILTERS, type Filter } from '@/model/page';
 import { allowsFilter, usableFilter } from '@/rules/plans';
@@ -15,13 +15,14 @@ const DESCRIPTIONS: Record<Filter, string> = {
 
 export function DefaultFilterRow() {
   const plan = usePlan();
+  const offerPro = useProOffer();
   const [stored, setFilter] = useSetting('defaultFilter');
   const current = usableFilter(plan, stored);
 
   function choose(filter: Filter, close: () => void): void {
     close();
     if (allowsFilter(plan, filter)) setFilter(filter);
-    else openPaywall('enhancedFilter');
+    else offerPro('enhancedFilter', () => setFilter(filter));
   }
 
   return (

@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 
-import { ChoiceRow, Dialog, DialogButtons, Row, Text } from '@/components/ui';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { ChoiceRow, Dialog, DialogButtons, ErrorText, Row, Text } from '@/components/ui';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useMessages } from '@/hooks/useMessages';
@@ -23,9 +22,6 @@ function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onC
       notify('All data was deleted.');
     },
   });
-
-  const failure = deletion.error ? errorMessage(deletion.error) : null;
-  useAnnouncement(failure);
 
   // Once it has begun it cannot be called off, and closing would make it seem so.
   function cancel(): void {
@@ -47,11 +43,7 @@ function DeleteAllDialog({ hasCloudCopy, onClose }: { hasCloudCopy: boolean; onC
           onPress={() => setCloudToo(!cloudToo)}
         />
       )}
-      {failure && (
-        <Text variant="supporting" colour="danger" role="alert">
-          {failure}
-        </Text>
-      )}
+      <ErrorText text={deletion.error && errorMessage(deletion.error)} />
       <DialogButtons
         onCancel={cancel}
         confirm={{

@@ -1,23 +1,27 @@
-import { format } from 'date-fns/format';
 import { useStore } from 'zustand';
 
 import { Row } from '@/components/ui';
 import { openPaywall } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useDateLabel } from '@/hooks/useDateLabel';
 import { PLANS } from '@/rules/plans';
 import type { PlanState } from '@/store/planStore';
 
-function describeStanding({ isPro, entitlement: { inTrial, expiresAt } }: PlanState): string {
+function describeStanding(
+  { isPro, entitlement: { inTrial, expiresAt } }: PlanState,
+  dateLabel: (time: number) => string,
+): string {
   if (!isPro) return 'You are on the free plan';
-  if (inTrial && expiresAt !== null) return `Pro trial until ${format(expiresAt, 'd MMM yyyy')}`;
+  if (inTrial && expiresAt !== null) return `Pro trial until ${dateLabel(expiresAt)}`;
   return 'Flatleaf Pro is active';
 }
 
 export function PlanRows() {
   const { planStore, services } = useApp();
   const isPro = useStore(planStore, (state) => state.isPro);
-  const standing = useStore(planStore, describeStanding);
+  const dateLabel = useDateLabel();
+  const standing = useStore(planStore, (state) => describeStanding(state, dateLabel));
   const attempt = useAttempt();
 
   return (

@@ -14,7 +14,7 @@ const STATUS_TEXTS: Record<SyncStatusState['status'] | 'off' | 'paused', string>
   uploading: 'Uploading…',
   synced: 'Synced',
   unavailable: 'Cloud unavailable',
-  phoneFull: 'This phone is out of space',
+  phoneFull: 'This device is out of space',
 };
 
 const PROBLEM_TEXTS: Record<SyncProblem, string> = {

@@ -1,10 +1,11 @@
-import { router, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
 
 import { ActionTile } from '@/components/ui';
 import { listSignatures } from '@/db/signatures';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useOnFocus } from '@/hooks/useOnFocus';
 import type { Signature } from '@/model/annotation';
 
 import { SignatureSheet } from './SignatureSheet';
@@ -37,9 +38,7 @@ export function SignatureTile({ onChoose }: { onChoose(signature: Signature): vo
     if (drawn) onChoose(drawn);
   }
 
-  const navigation = useNavigation();
-  const onReturn = useEffectEvent(() => attempt(chooseNewlyDrawn));
-  useEffect(() => navigation.addListener('focus', () => onReturn()), [navigation]);
+  useOnFocus(() => attempt(chooseNewlyDrawn));
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, toolColumn, useColours } from '@/theme';
+import { contentColumn, radius, space, useColours } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './IconTile';
@@ -57,7 +57,7 @@ export function ActionRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { ...toolColumn, flexDirection: 'row', padding: space.xs, paddingTop: space.sm },
+  row: { ...contentColumn, flexDirection: 'row', padding: space.xs, paddingTop: space.sm },
   action: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, space, useColours } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './IconTile';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;

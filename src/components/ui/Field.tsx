@@ -3,10 +3,10 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { MAX_TEXT_SCALE, radius, space, TOUCH_TARGET, typography, useColours } from '@/theme';
 
+import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface FieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -21,7 +21,6 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
 export function Field({ label, hideLabel, icon, error, clearable, ...input }: FieldProps) {
   const colours = useColours();
   const borderColor = error ? colours.danger : colours.muted;
-  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -48,11 +47,7 @@ export function Field({ label, hideLabel, icon, error, clearable, ...input }: Fi
           />
         )}
       </View>
-      {Boolean(error) && (
-        <Text variant="supporting" colour="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <ErrorText text={error} />
     </View>
   );
 }

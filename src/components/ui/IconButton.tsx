@@ -5,7 +5,7 @@ import { radius, TOUCH_TARGET, useColours, type ColourName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
-type Variant = 'surface' | 'plain' | 'primary' | 'danger' | 'band' | 'stage';
+type Variant = 'surface' | 'plain' | 'primary' | 'danger' | 'band';
 
 const LOOKS: Record<Variant, { content: ColourName; fill?: ColourName }> = {
   surface: { content: 'text', fill: 'inset' },
@@ -13,7 +13,6 @@ const LOOKS: Record<Variant, { content: ColourName; fill?: ColourName }> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   danger: { content: 'danger', fill: 'dangerTint' },
   band: { content: 'onBand', fill: 'bandTile' },
-  stage: { content: 'onStage', fill: 'stageTile' },
 };
 
 interface IconButtonProps {
@@ -38,11 +37,7 @@ export function IconButton({
       label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[
-        styles.tile,
-        variant === 'stage' && styles.round,
-        fill && { backgroundColor: colours[fill] },
-      ]}
+      style={[styles.tile, fill && { backgroundColor: colours[fill] }]}
     >
       <Icon name={icon} colour={content} />
     </Tappable>
@@ -57,5 +52,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.tile,
   },
-  round: { borderRadius: radius.round },
 });

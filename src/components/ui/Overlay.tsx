@@ -10,13 +10,13 @@ import {
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { space, useColours } from '@/theme';
 
 import { useIsConcealed } from './Concealable';
 import { useKeepNoticesAbove } from './NoticeFloor';
 import { SetLayerContext } from './OverlayHost';
-import { useAnnouncement } from './useAnnouncement';
 
 interface OverlayProps {
   /** A screen reader says this as the overlay appears. */

@@ -72,17 +72,19 @@ interface EditorHeaderProps {
   title: string;
   onClose(): void;
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'disabled'>;
+  /** Stands where the action would. */
+  children?: ReactNode;
 }
 
 /** Close, a title, and the button that keeps the work. */
-export function EditorHeader({ title, onClose, action }: EditorHeaderProps) {
+export function EditorHeader({ title, onClose, action, children }: EditorHeaderProps) {
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label="Close" onPress={onClose} />
-      <View style={styles.title}>
-        <BarTitle title={title} />
-      </View>
-      <View style={styles.buttons}>{action && <Button compact {...action} />}</View>
+      <Text variant="barTitle" role="heading" inBar centred style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.buttons}>{action ? <Button compact {...action} /> : children}</View>
     </View>
   );
 }

@@ -6,6 +6,7 @@ export { Chip } from './Chip';
 export { Concealable } from './Concealable';
 export { Dialog, DialogButtons } from './Dialog';
 export { EmptyState } from './EmptyState';
+export { ErrorText } from './ErrorText';
 export { Field } from './Field';
 export { BandHeader, DetailHeader, EditorHeader, LargeHeader } from './headers';
 export { Icon, type IconName } from './Icon';

@@ -1,28 +1,20 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { createLiveScanner } from '@/capture/live/liveScanner';
 import { useDiscardDraft } from '@/components/review/useDiscardDraft';
-import type { Placement } from '@/model/draft';
 import { allowsBatch } from '@/rules/plans';
 
-import { goBack, openPaywall } from '../navigation';
+import { goBack } from '../navigation';
 import { useApp } from '../useApp';
 import { useAttempt } from '../useAttempt';
 import { useMessages } from '../useMessages';
 import { usePlan } from '../usePlan';
+import { useProOffer } from '../useProOffer';
+import { usePlacement } from './usePlacement';
 
 export type ScanSession = ReturnType<typeof useScanSession>;
-
-/** The route's parameters, less any that name no page of the draft. */
-export function usePlacement(): Placement {
-  const { retake, insertBefore } = useLocalSearchParams();
-  const { draft } = useApp().scanStore.getState();
-  const known = (id: unknown) => draft?.pages.find((page) => page.id === id)?.id;
-  const [placement] = useState({ retake: known(retake), insertBefore: known(insertBefore) });
-  return placement;
-}
 
 /** What one visit to the camera does to the draft, and where it leads. */
 export function useScanSession() {
@@ -31,6 +23,7 @@ export function useScanSession() {
   const { notify } = useMessages();
   const discardDraft = useDiscardDraft();
   const attempt = useAttempt();
+  const offerPro = useProOffer();
   const navigation = useNavigation();
   const placement = usePlacement();
   const mayBatch = allowsBatch(usePlan());
@@ -92,7 +85,8 @@ export function useScanSession() {
     isRetake,
     isBatch,
     mayBatch,
-    toggleBatch: () => (mayBatch ? setIsBatch(!isBatch) : openPaywall('pagesPerScan')),
+    toggleBatch: () =>
+      mayBatch ? setIsBatch(!isBatch) : offerPro('pagesPerScan', () => setIsBatch(true)),
     addPhoto,
     importPhotos,
     takeBack,

@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { withStoredImage } from '@/capture/withStoredImage';
-import { ActionTile, EditorHeader, Loaded, Screen } from '@/components/ui';
+import { ActionRow, ActionTile, Banner, EditorHeader, Loaded, Screen } from '@/components/ui';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useMessages } from '@/hooks/useMessages';
 import { sizeOf } from '@/imaging/images';
 import { fitWithin, FULL_FRAME, type Corners } from '@/model/geometry';
-import { space } from '@/theme';
+import { contentColumn, space } from '@/theme';
 import { Stage } from '../Stage';
 import { CropFrame, FRAME_MARGIN } from './CropFrame';
 
@@ -23,10 +22,11 @@ interface CropEditorProps {
 
 export function CropEditor({ photoPath, initialCorners, onDone, onCancel }: CropEditorProps) {
   const { services } = useApp();
-  const { notify } = useMessages();
+
   const attempt = useAttempt();
   const corners = useSharedValue(initialCorners);
   const [isDetecting, setDetecting] = useState(false);
+  const [foundNothing, setFoundNothing] = useState(false);
   const photoSize = useQuery({
     queryKey: ['photoSize', photoPath],
     queryFn: () => withStoredImage(services, photoPath, sizeOf),
@@ -40,7 +40,7 @@ export function CropEditor({ photoPath, initialCorners, onDone, onCancel }: Crop
         services.edgeDetector.findInPhoto(photo),
       );
       if (found) corners.set(found);
-      else notify('No edges found. Drag the corners onto the page.');
+      setFoundNothing(!found);
     });
     setDetecting(false);
   }
@@ -61,7 +61,17 @@ export function CropEditor({ photoPath, initialCorners, onDone, onCancel }: Crop
           </Stage>
         )}
       </Loaded>
-      <View style={styles.tools}>
+      {foundNothing && (
+        <View style={styles.banner}>
+          <Banner
+            icon="warning"
+            tone="warning"
+            text="No edges found. Adjust the corners."
+            announced
+          />
+        </View>
+      )}
+      <ActionRow>
         <ActionTile
           icon="scan-outline"
           label="Detect again"
@@ -73,17 +83,11 @@ export function CropEditor({ photoPath, initialCorners, onDone, onCancel }: Crop
           label="Whole photo"
           onPress={() => corners.set(FULL_FRAME)}
         />
-      </View>
+      </ActionRow>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: space.xxxl,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-  },
+  banner: { ...contentColumn, paddingTop: space.sm, paddingHorizontal: space.lg },
 });

@@ -1,6 +1,7 @@
-import { space } from '@/theme/sizes';
+import { clamp } from '@/rules/numbers';
+import { PAGE_TILE, space } from '@/theme/sizes';
 
-export const TILE = { width: 56, height: 72 };
+export const TILE = { width: PAGE_TILE.width, height: PAGE_TILE.height };
 /** From one tile's left edge to the next one's. */
 export const SLOT_WIDTH = TILE.width + space.sm;
 export const STRIP_MARGIN = space.lg;
@@ -20,7 +21,7 @@ export function slotAt(x: number): number {
 /** The same, but never before the first page or after the last. */
 export function nearestSlot(x: number, pageCount: number): number {
   'worklet';
-  return Math.max(0, Math.min(pageCount - 1, slotAt(x)));
+  return clamp(slotAt(x), 0, pageCount - 1);
 }
 
 /** Where the page at `index` is shown while the one at `from` hovers over `to`. */
@@ -35,6 +36,6 @@ export function slotDuringDrag(index: number, from: number, to: number): number 
 /** In points a millisecond, and negative towards the start. */
 export function edgeScrollSpeed(fingerX: number, stripWidth: number): number {
   'worklet';
-  const depth = (distance: number) => Math.min(1, Math.max(0, 1 - distance / SCROLL_ZONE));
+  const depth = (distance: number) => clamp(1 - distance / SCROLL_ZONE, 0, 1);
   return TOP_POINTS_PER_MS * (depth(stripWidth - fingerX) - depth(fingerX));
 }

@@ -12,7 +12,7 @@ import { Stage } from './Stage';
 /** In points. */
 const LEAST_SWIPE = 40;
 
-interface PageStageProps {
+interface SwipeStageProps {
   page: DraftPage;
   /** With 1 for the next page and -1 for the one before. */
   onSwipe(step: number): void;
@@ -20,7 +20,7 @@ interface PageStageProps {
   children: ReactNode;
 }
 
-export function PageStage({ page, onSwipe, children }: PageStageProps) {
+export function SwipeStage({ page, onSwipe, children }: SwipeStageProps) {
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-LEAST_SWIPE, LEAST_SWIPE])
