@@ -3,13 +3,19 @@ import type { Page, PageStage } from '@/model/page';
 import type { Reader, Transaction } from './Database';
 import { editDocument } from './documents';
 import { getPage, updatePage } from './pages';
-import { listOf, select, sql } from './sql';
+import { execute, listOf, select, sql, type Sql } from './sql';
 import { markFolderToSweep } from './storedFiles';
 
-/** One piece of work for the page queue, and when its document last changed. */
-export type Step = { documentId: string; updatedAt: number } & (
-  { kind: 'toRender' | 'toRead'; pageId: string } | { kind: 'toWritePdf'; pageId: null }
-);
+interface StepOfDocument {
+  documentId: string;
+  /** When the document last changed. */
+  updatedAt: number;
+}
+
+export type PageStep = StepOfDocument & { kind: 'toRender' | 'toRead'; pageId: string };
+export type PdfStep = StepOfDocument & { kind: 'toWritePdf'; pageId: null };
+/** One piece of work for the page queue. */
+export type Step = PageStep | PdfStep;
 
 /**
  * All waiting work, most urgent first. Someone is watching pages being rendered, so that goes
@@ -33,20 +39,33 @@ export function listSteps(reader: Reader): Promise<Step[]> {
     ORDER BY kind = 'toRender' DESC, createdAt DESC, documentId, position`);
 }
 
+/** The attempts at a document's PDF are counted on this page. */
+function firstPageIdOf(documentId: string): Sql {
+  return sql`(SELECT id FROM pages WHERE documentId = ${documentId} AND position = 0)`;
+}
+
 /** Leaves a trace of a step, in case the app dies during it, and returns which attempt this is. */
 export async function beginStep(transaction: Transaction, step: Step): Promise<number> {
   await markFolderToSweep(transaction, step.documentId);
-  const [row] = await transaction.all<{ attempts: number }>(
-    `INSERT INTO unfinishedSteps (pageId, attempts) SELECT id, 1 FROM pages WHERE id = ?
-     ON CONFLICT DO UPDATE SET attempts = attempts + 1
-     RETURNING attempts`,
-    [step.pageId],
+  const [row] = await select<{ attempts: number }>(
+    transaction,
+    sql`INSERT INTO unfinishedSteps (pageId, attempts)
+        SELECT id, 1 FROM pages WHERE id = coalesce(${step.pageId}, ${firstPageIdOf(step.documentId)})
+        ON CONFLICT DO UPDATE SET attempts = attempts + 1
+        RETURNING attempts`,
   );
   return row?.attempts ?? 1;
 }
 
-export function endStep(transaction: Transaction, pageId: string): Promise<void> {
+export function endPageStep(transaction: Transaction, pageId: string): Promise<void> {
   return transaction.run('DELETE FROM unfinishedSteps WHERE pageId = ?', [pageId]);
+}
+
+export function endPdfStep(transaction: Transaction, documentId: string): Promise<void> {
+  return execute(
+    transaction,
+    sql`DELETE FROM unfinishedSteps WHERE pageId = ${firstPageIdOf(documentId)}`,
+  );
 }
 
 /** A document's state follows from the stages of its pages. */
@@ -63,6 +82,8 @@ export async function ocrStateOf(
 }
 
 export async function notePagesChanged(transaction: Transaction, documentId: string, now: number) {
+  // The new pages' PDF starts with no attempts against it.
+  await endPdfStep(transaction, documentId);
   const ocrState = await ocrStateOf(transaction, documentId);
   await editDocument(transaction, documentId, now, { ocrState, pdfPath: null });
 }
@@ -77,7 +98,7 @@ export async function advancePage(
   changes: Partial<Page>,
   now: number,
 ): Promise<boolean> {
-  await endStep(transaction, page.id);
+  await endPageStep(transaction, page.id);
   const stored = await getPage(transaction, page.id);
   if (JSON.stringify(stored) !== JSON.stringify(page)) return false;
   await updatePage(transaction, { ...page, ...changes });

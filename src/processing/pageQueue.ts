@@ -2,14 +2,11 @@ import { coalesce } from '@/async/coalesce';
 import { GpuLostError } from '@/async/onGpu';
 import { yieldToScreen } from '@/async/yieldToScreen';
 import { getDocument } from '@/db/documents';
-import { advancePage, beginStep, endStep, listSteps, type Step } from '@/db/pageQueue';
-import { getPage } from '@/db/pages';
+import { listSteps, type Step } from '@/db/pageQueue';
 import { discardFiles } from '@/services/Files';
 import { onReturnToApp } from '@/services/Lifecycle';
-import { pdfStep } from './pdfStep';
 import type { QueueContext } from './QueueContext';
-import { readStep } from './readStep';
-import { renderStep } from './renderStep';
+import { runStep } from './runStep';
 import { SCRATCH_FOLDER } from './scratch';
 
 export interface PageQueue {
@@ -31,48 +28,19 @@ export interface QueueEvents {
   onStalled(documentId: string, error: unknown): void;
 }
 
-/** A page that crashes the app would otherwise do so again at every launch. */
-const MOST_ATTEMPTS = 3;
-
-const PAGE_STEPS = {
-  toRender: { run: renderStep, failedStage: 'renderFailed' },
-  toRead: { run: readStep, failedStage: 'readFailed' },
-} as const;
-
 /**
  * Works through whatever the database says is unfinished, one step at a time, and wakes on every
  * change to it. A step ends in one transaction, so after a kill it is simply done again.
  */
 export function startPageQueue(context: QueueContext, events: QueueEvents): PageQueue {
   const { db } = context;
-  const { cache, clock, lifecycle } = context.services;
+  const { cache, lifecycle } = context.services;
   const holds = new Set<symbol>();
   /** Each stalled document's `updatedAt`. It is passed over until it changes, so nothing spins. */
   const stalledAt = new Map<string, number>();
   let latestRun = Promise.resolve();
 
-  const isInBackground = () => lifecycle.phase() === 'background';
-  const mayWork = () => holds.size === 0 && !isInBackground();
-
-  async function runStep(step: Step): Promise<void> {
-    const attempt = await db.writeQuietly((transaction) => beginStep(transaction, step));
-    if (step.kind === 'toWritePdf') return pdfStep(context, step);
-
-    const page = await getPage(db, step.pageId);
-    if (page?.stage !== step.kind) return;
-    const { run, failedStage: stage } = PAGE_STEPS[step.kind];
-    try {
-      if (attempt > MOST_ATTEMPTS) throw new Error('The app keeps dying on this page.');
-      await run(context, page);
-    } catch (error) {
-      // The system takes the GPU from an app in the background, which is not the page's fault.
-      if (error instanceof GpuLostError || isInBackground()) {
-        return db.writeQuietly((transaction) => endStep(transaction, page.id));
-      }
-      await db.write((transaction) => advancePage(transaction, page, { stage }, clock.now()));
-      events.onPageFailed(error);
-    }
-  }
+  const mayWork = () => holds.size === 0 && lifecycle.phase() !== 'background';
 
   async function setAside({ documentId, updatedAt }: Step, error: unknown): Promise<void> {
     stalledAt.set(documentId, updatedAt);
@@ -90,7 +58,7 @@ export function startPageQueue(context: QueueContext, events: QueueEvents): Page
 
       events.onStepStarted(step);
       try {
-        await runStep(step);
+        await runStep(context, step, events.onPageFailed);
       } catch (error) {
         if (!(error instanceof GpuLostError)) await setAside(step, error);
       } finally {

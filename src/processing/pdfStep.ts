@@ -2,7 +2,7 @@ import { onGpu } from '@/async/onGpu';
 import { yieldToScreen } from '@/async/yieldToScreen';
 import { listAnnotations } from '@/db/annotations';
 import { getDocument, updateDocument } from '@/db/documents';
-import { ocrStateOf, type Step } from '@/db/pageQueue';
+import { ocrStateOf } from '@/db/pageQueue';
 import { listPages } from '@/db/pages';
 import { flattenPage } from '@/export/flattenPage';
 import { redoLostImages } from '@/library/redoLostImages';
@@ -26,7 +26,7 @@ async function flattenPages({ db, services }: QueueContext, pages: Page[]): Prom
 }
 
 /** Writes the document's own PDF: every page with its annotations, and no watermark. */
-export async function pdfStep(context: QueueContext, { documentId }: Step): Promise<void> {
+export async function pdfStep(context: QueueContext, documentId: string): Promise<void> {
   const { db } = context;
   const { files, lifecycle, newId } = context.services;
   const document = await getDocument(db, documentId);

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { requeuePages } from '@/db/pageQueue';
+import { endPdfStep, requeuePages } from '@/db/pageQueue';
 import { redoLostImages } from '@/library/redoLostImages';
 import type { PageStage } from '@/model/page';
 import { startPageQueue, type PageQueue } from '@/processing/pageQueue';
@@ -27,6 +27,7 @@ const FAILED_STAGES: PageStage[] = ['renderFailed', 'readFailed'];
 export function createProcessingStore(core: Core): StoreApi<ProcessingState> {
   const { db, services, settingsStore, messageStore } = core;
   const { notify } = messageStore.getState();
+  const showFailure = (error: unknown) => notify(errorMessage(error));
   const context: QueueContext = {
     db,
     services,
@@ -47,19 +48,23 @@ export function createProcessingStore(core: Core): StoreApi<ProcessingState> {
 
       onPageFailed(error) {
         // The document shows any failure, with Retry. A full disk is the one that needs the user.
-        if (isDiskFull(error)) notify(errorMessage(error));
+        if (isDiskFull(error)) showFailure(error);
       },
 
       onStalled(documentId, error) {
         set({ stalledDocumentIds: [...get().stalledDocumentIds, documentId] });
         const message = isDiskFull(error) ? errorMessage(error) : 'A scan could not be finished.';
-        notify(message, { label: 'Retry', onPress: queue.resume });
+        const retry = () => requeue(documentId, FAILED_STAGES).catch(showFailure);
+        notify(message, { label: 'Retry', onPress: retry });
       },
     });
 
     async function requeue(documentId: string, stages: PageStage[]): Promise<void> {
       const now = services.clock.now();
-      await db.write((transaction) => requeuePages(transaction, documentId, stages, now));
+      await db.write(async (transaction) => {
+        await endPdfStep(transaction, documentId);
+        await requeuePages(transaction, documentId, stages, now);
+      });
       queue.resume();
     }
 

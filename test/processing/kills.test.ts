@@ -2,6 +2,7 @@ import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
 import { openApp } from '@/store/openApp';
+import { addDocument } from '../support/addDocument';
 import { killAtWrite } from '../support/killAtWrite';
 import { editPage, expectNoStrayFiles, saveScan, stagesOf } from '../support/savedScan';
 import { launch, openTestApp, settle, type TestApp } from '../support/testApp';
@@ -62,4 +63,39 @@ test('a page that crashed the app three times is given up, and the next is read'
   await settle(app);
 
   expect(await stagesOf(app, id)).toEqual(['readFailed', 'done']);
+});
+
+describe('a PDF that crashed the app three times', () => {
+  async function launchAfterCrashes() {
+    const first = await openTestApp();
+    const { services } = first;
+    first.processingStore.getState().hold();
+    const { id } = await addDocument(first);
+    for (let launches = 0; launches < 3; launches++) {
+      await new Promise<void>((crash) => {
+        jest
+          .spyOn(services.files, 'write')
+          .mockImplementationOnce(() => new Promise(() => crash()));
+        void openApp(services);
+      });
+    }
+    const app = await launch(services);
+    await settle(app);
+    return { app, id };
+  }
+
+  test('is set aside at the next launch', async () => {
+    const { app, id } = await launchAfterCrashes();
+
+    expect(app.processingStore.getState().stalledDocumentIds).toEqual([id]);
+  });
+
+  test('is written when the user taps Retry', async () => {
+    const { app, id } = await launchAfterCrashes();
+
+    app.messageStore.getState().notice.action.onPress();
+    await settle(app);
+
+    expect((await getDocument(app.db, id)).pdfPath).not.toBeNull();
+  });
 });

@@ -1,7 +1,9 @@
 import { importPhoto } from '@/capture/importing/importPhoto';
 import { disposing } from '@/imaging/disposing';
-import { decodeImage, paintImage, readRgba, resizeImage } from '@/imaging/images';
+import { decodeImage, paintImage } from '@/imaging/images';
+import { readGrey } from '@/imaging/readGrey';
 import { ImageFormat } from '@/imaging/skia';
+import type { Point } from '@/model/geometry';
 import type { PickedPhoto } from '@/services/Photos';
 import { describePhoto } from '../../../dev/node/photos';
 import { tinyPhoto, usersFiles } from '../../support/drafts';
@@ -23,15 +25,20 @@ function withOrientation(jpeg: Uint8Array, orientation: number): Uint8Array {
   return Buffer.concat([jpeg.slice(0, 2), exif, jpeg.slice(2)]);
 }
 
+const QUARTERS = [
+  { name: 'top left', x: 0.25, y: 0.25 },
+  { name: 'top right', x: 0.75, y: 0.25 },
+  { name: 'bottom left', x: 0.25, y: 0.75 },
+  { name: 'bottom right', x: 0.75, y: 0.75 },
+];
+
 async function darkQuarters(uri: string): Promise<string[]> {
-  const { skia, photos } = services;
-  const bytes = await photos.read(uri);
-  const pixels = disposing((own) =>
-    readRgba(own(resizeImage(skia, own(decodeImage(skia, bytes)), { width: 2, height: 2 }))),
+  const bytes = await services.photos.read(uri);
+  const { pixels, width, height } = disposing((own) =>
+    readGrey(own(decodeImage(services.skia, bytes))),
   );
-  return ['top left', 'top right', 'bottom left', 'bottom right'].filter(
-    (_, index) => pixels[index * 4] < 128,
-  );
+  const isDark = ({ x, y }: Point) => pixels[y * height * width + x * width] < 128;
+  return QUARTERS.filter(isDark).map(({ name }) => name);
 }
 
 test.each([
