@@ -22,7 +22,7 @@ module.exports = {
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreens.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/screens/setUpScreens.ts'],
       moduleNameMapper,
       transformIgnorePatterns: [
         `/node_modules/(?!${esModules}|@shopify|@?react-native|@?expo|standard-navigation)`,

@@ -33,8 +33,9 @@ export async function openBrowserSqlite(): Promise<SqlConnection> {
     run: async (statement, parameters) => void (await all(statement, parameters)),
     async exec(script) {
       database.exec(script);
-      if (/^(COMMIT|VACUUM)/.test(script))
+      if (/^(COMMIT|VACUUM)/.test(script)) {
         await set(FILE_NAME, capi.sqlite3_js_db_export(database));
+      }
     },
   };
 }

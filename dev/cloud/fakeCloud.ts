@@ -30,8 +30,9 @@ export function createFakeCloud(remote: Files, device: Device): FakeCloud {
   function openFolder(root: string): CloudFolder {
     async function reach(path: string): Promise<string> {
       const { delayMs } = behaviour;
-      if (delayMs > 0)
+      if (delayMs > 0) {
         await new Promise<void>((resolve) => device.clock.schedule(delayMs, resolve));
+      }
       if (behaviour.callsUntilOutage === 0) throw new Error('The cloud refused.');
       behaviour.callsUntilOutage--;
       return path === '' ? root : `${root}/${path}`;

@@ -1,9 +1,7 @@
-import type { LiveFrame } from '@/capture/live/LiveFrame';
+import { NEUTRAL, type LiveFrame } from '@/capture/live/LiveFrame';
 import { shrinkFrame } from '@/capture/live/shrinkFrame';
 import { yuvPlanes } from '@/capture/live/yuvPlanes';
 import type { Size } from '@/model/geometry';
-
-const NEUTRAL = 128;
 
 /** Lays a picture out as an iPhone's camera does: full-range Rec. 601, with colour at half size. */
 export function cameraPlanes(rgba: ArrayLike<number>, { width, height }: Size) {

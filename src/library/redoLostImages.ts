@@ -1,6 +1,6 @@
 import type { Database } from '@/db/Database';
-import { requeueImage } from '@/db/pageQueue';
 import { listShownPages } from '@/db/pages';
+import { requeueImage } from '@/db/processing/pageStages';
 import { isLost } from '@/services/Files';
 import type { Services } from '@/services/Services';
 

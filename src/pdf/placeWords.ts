@@ -36,7 +36,8 @@ function placeLine(line: OcrBlock[]): PlacedWord[] {
   const words = hasArabic ? [...line].sort((a, b) => a.box.x - b.box.x) : line;
 
   return alignBoxes(words.map((word) => word.box)).map((box, index) => {
-    const [word, next] = [words[index], words[index + 1]];
+    const word = words[index];
+    const next = words[index + 1];
     const touches = touchesNext(word, next);
     return {
       glyphs: leftToRight(word.text),

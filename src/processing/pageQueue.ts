@@ -2,7 +2,7 @@ import { coalesce } from '@/async/coalesce';
 import { GpuLostError } from '@/async/onGpu';
 import { yieldToScreen } from '@/async/yieldToScreen';
 import { getDocument } from '@/db/documents';
-import { listSteps, type Step } from '@/db/pageQueue';
+import { listSteps, type Step } from '@/db/processing/steps';
 import { discardFiles } from '@/services/Files';
 import { onReturnToApp } from '@/services/Lifecycle';
 import type { QueueContext } from './QueueContext';

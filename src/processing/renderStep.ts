@@ -1,9 +1,8 @@
 import { onGpu } from '@/async/onGpu';
-import { advancePage } from '@/db/pageQueue';
+import { advancePage } from '@/db/processing/pageStages';
 import { renderPage } from '@/imaging/renderPage';
 import type { Page } from '@/model/page';
 import { documentFilePath } from '@/model/paths';
-
 import type { QueueContext } from './QueueContext';
 import { evenlyLitPath } from './scratch';
 import { storeFiles } from './storeFiles';

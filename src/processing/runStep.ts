@@ -1,14 +1,14 @@
 import { GpuLostError } from '@/async/onGpu';
+import { getPage } from '@/db/pages';
+import { advancePage } from '@/db/processing/pageStages';
 import {
-  advancePage,
   beginStep,
   endPageStep,
   endPdfStep,
   type PageStep,
   type PdfStep,
   type Step,
-} from '@/db/pageQueue';
-import { getPage } from '@/db/pages';
+} from '@/db/processing/steps';
 import { pdfStep } from './pdfStep';
 import type { QueueContext } from './QueueContext';
 import { readStep } from './readStep';

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { endPdfStep, requeuePages } from '@/db/pageQueue';
+import { requeuePages } from '@/db/processing/pageStages';
+import { endPdfStep } from '@/db/processing/steps';
 import { redoLostImages } from '@/library/redoLostImages';
 import type { PageStage } from '@/model/page';
 import { startPageQueue, type PageQueue } from '@/processing/pageQueue';

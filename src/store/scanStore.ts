@@ -16,7 +16,7 @@ import type { PickedPhoto } from '@/services/Photos';
 import type { Core } from './Core';
 import type { LibraryState } from './libraryStore';
 import type { LockState } from './lockStore';
-import { addPage } from './scan/addPage';
+import { addPage, type NewPhoto } from './scan/addPage';
 import { chargeSavedScans } from './scan/chargeSavedScans';
 import { createPageEditing, type PageEditing } from './scan/pageEditing';
 
@@ -51,9 +51,9 @@ export async function createScanStore(
   await recoverDraft(db, keeper, services).catch(() => {});
   const worker = startDraftWorker(keeper, services, showFailure);
 
-  function add(uri: string, isUpright: boolean, placement: Placement): Promise<string> {
+  function add(photo: NewPhoto): Promise<string> {
     const { openVaultId } = stores.libraryStore.getState();
-    return addPage(core, keeper, { uri, isUpright, placement, openVaultId });
+    return addPage(core, keeper, photo, openVaultId);
   }
 
   async function addPicked(picked: PickedPhoto[], placement: Placement): Promise<number> {
@@ -62,7 +62,7 @@ export async function createScanStore(
     const { added, message } = await importPhotos(services, picked, {
       plan: planStore.getState().plan,
       room,
-      add: (uri) => add(uri, true, placement),
+      add: (uri) => add({ uri, placement, isUpright: true }),
       onProgress: (added) => store.setState({ importing: { added, total } }),
     });
     store.setState({ importing: null });
@@ -109,7 +109,8 @@ export async function createScanStore(
     importing: null,
     setPageInView: worker.setPageInView,
     whenIdle: worker.whenIdle,
-    addCapture: (uri, placement) => turns.runExclusive(() => add(uri, false, placement)),
+    addCapture: (uri, placement) =>
+      turns.runExclusive(() => add({ uri, placement, isUpright: false })),
     beginEdit: (documentId) => turns.runExclusive(() => beginEdit(documentId)),
     save: () => turns.runExclusive(save),
     discard: () => turns.runExclusive(discard),

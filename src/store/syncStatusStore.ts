@@ -92,8 +92,12 @@ export function createSyncStatusStore(
 
   db.onChange(syncSoon);
   onReturnToApp(lifecycle, scheduler.runNow);
-  planStore.subscribe((now, before) => now.isPro && !before.isPro && syncSoon());
-  processingStore.subscribe((now, before) => before.isHeld && !now.isHeld && syncSoon());
+  planStore.subscribe((now, before) => {
+    if (now.isPro && !before.isPro) syncSoon();
+  });
+  processingStore.subscribe((now, before) => {
+    if (before.isHeld && !now.isHeld) syncSoon();
+  });
   void scheduler.runNow();
   return store;
 }

@@ -38,8 +38,9 @@ export async function withdrawPdfs({ db, services: { syncStore } }: SyncContext)
   const listed = await listNamesByTag(syncStore);
   const ids = await listPrivateDocumentIds(db);
   await db.writeQuietly((transaction) => markPdfsToCheck(transaction, ids));
-  for (const name of ids.flatMap((id) => listed.get(tagOf(id)) ?? []))
+  for (const name of ids.flatMap((id) => listed.get(tagOf(id)) ?? [])) {
     await syncStore.removePdf(name);
+  }
 }
 
 async function publishPdf(

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
-import { renderApp, tap } from '../support/renderApp';
-import { draftPageIds, takePhotos } from '../support/takePhotos';
+import { renderApp, tap } from '../support/screens/renderApp';
+import { draftPageIds, takePhotos } from '../support/screens/takePhotos';
 import { openTestApp } from '../support/testApp';
 
 test('check 3: at 50 pages the shutter is disabled and "Page limit reached" appears', async () => {

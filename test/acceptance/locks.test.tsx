@@ -1,12 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import type { ScanDocument } from '@/model/document';
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';
 import { leaveAndReturn, setVaultLock } from '../support/library';
-import { renderApp, tap, typeInto } from '../support/renderApp';
+import { renderApp, tap, typeInto } from '../support/screens/renderApp';
 import { openTestApp, type TestApp } from '../support/testApp';
 
 const { ids, notes } = PRESET_VAULT_IDS;

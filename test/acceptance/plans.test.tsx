@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-
 import { DAY } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
-import { renderApp, tap } from '../support/renderApp';
+import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp } from '../support/testApp';
 
 async function scanOnePage(): Promise<void> {

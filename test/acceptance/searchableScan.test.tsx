@@ -7,7 +7,7 @@ import { createNodeOcr } from '../../dev/node/ocr';
 import { loadSkia } from '../../dev/node/skia';
 import { afterThisTest } from '../support/cleanUp';
 import { readPdf } from '../support/pdf/readPdf';
-import { renderApp, tap, typeInto } from '../support/renderApp';
+import { renderApp, tap, typeInto } from '../support/screens/renderApp';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
 
 /** With the real edge model and real text recognition, and neither a store nor a cloud in reach. */

@@ -11,9 +11,9 @@ import { createNodeOcr } from '../../dev/node/ocr';
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';
 import { printSheet, zigzagSignature } from '../support/marks';
-import { layOutStage, shareAndRead, STAGE, touch } from '../support/markScreens';
 import { blackShare } from '../support/pdf/exportedPdf';
-import { renderApp, tap } from '../support/renderApp';
+import { layOutStage, shareAndRead, STAGE, touch } from '../support/screens/markScreens';
+import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
 
 const RECEIPT =

@@ -7,8 +7,9 @@ import { zigzagSignature } from '../support/marks';
 async function openWithSignatures(count: number) {
   const db = await openDatabase(openNodeSqlite());
   const saved = Array.from({ length: count }, (_, createdAt) => zigzagSignature(createdAt));
-  for (const signature of saved)
+  for (const signature of saved) {
     await db.write((transaction) => putSignature(transaction, signature));
+  }
   return { db, saved };
 }
 

@@ -31,8 +31,9 @@ test('launch does not look in the folders of documents that have not changed', a
 test('a long backlog of folders is shared out over several launches', async () => {
   const app = await openTestApp();
   await app.db.write(async (transaction) => {
-    for (let count = 0; count < 100; count++)
+    for (let count = 0; count < 100; count++) {
       await markFolderToSweep(transaction, app.services.newId());
+    }
   });
 
   const restarted = await restart(app);

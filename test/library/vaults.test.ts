@@ -1,7 +1,6 @@
 import { getDocument } from '@/db/documents';
 import { listVaults } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { addDocument } from '../support/addDocument';
 import { setVaultLock } from '../support/library';
 import { openTestApp, settle, type TestApp } from '../support/testApp';
@@ -70,13 +69,18 @@ test('the Library goes back to All when the vault it shows is deleted', async ()
   expect(app.libraryStore.getState().openVaultId).toBeNull();
 });
 
-test('a lock needs Pro, on a new vault as on an old one', async () => {
+test('a new vault with a lock needs Pro', async () => {
   const app = await openTestApp();
-  const { changeVault } = app.libraryStore.getState();
-  const refusal = { allowance: 'vaultLock' };
 
-  await expect(createVault(app, 'Home', true)).rejects.toMatchObject(refusal);
-  await expect(changeVault(ids, { locked: true })).rejects.toMatchObject(refusal);
+  await expect(createVault(app, 'Home', true)).rejects.toMatchObject({ allowance: 'vaultLock' });
+});
+
+test('putting a lock on a vault needs Pro', async () => {
+  const app = await openTestApp();
+
+  const locking = app.libraryStore.getState().changeVault(ids, { locked: true });
+
+  await expect(locking).rejects.toMatchObject({ allowance: 'vaultLock' });
 });
 
 test('a lock needs an enrolled face or finger', async () => {

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-
 import { listAnnotatedPages } from '@/db/annotations';
 import { listSignatures, putSignature } from '@/db/signatures';
 import { putVault } from '@/db/vaults';
@@ -7,11 +6,10 @@ import type { Annotation, Signature } from '@/model/annotation';
 import type { ScanDocument } from '@/model/document';
 import { PRESET_VAULTS } from '@/model/vault';
 import { INK_COLOURS } from '@/theme/marks';
-
 import { addDocument } from '../support/addDocument';
 import { annotate, penStroke, textBox, zigzagSignature } from '../support/marks';
-import { layOutStage, touch } from '../support/markScreens';
-import { renderApp, tap, typeInto } from '../support/renderApp';
+import { layOutStage, touch } from '../support/screens/markScreens';
+import { renderApp, tap, typeInto } from '../support/screens/renderApp';
 import { openTestApp, type TestApp } from '../support/testApp';
 
 /** On the stage: from the page's top left corner to its centre. */

@@ -4,10 +4,9 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
 import { getDocument } from '@/db/documents';
-
 import { addDocument } from '../support/addDocument';
+import type { Scene } from '../support/live/scenes';
 import {
   findReview,
   findShutter,
@@ -19,10 +18,9 @@ import {
   pointAt,
   secondPage,
   untilCameraStops,
-} from '../support/cameraScreen';
-import { type Scene } from '../support/live/scenes';
-import { renderApp, tap } from '../support/renderApp';
-import { draftPageIds } from '../support/takePhotos';
+} from '../support/screens/cameraScreen';
+import { renderApp, tap } from '../support/screens/renderApp';
+import { draftPageIds } from '../support/screens/takePhotos';
 import { openTestApp, settle } from '../support/testApp';
 
 jest.mock('expo-haptics');

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-
 import {
   findReview,
   findShutter,
@@ -10,9 +9,9 @@ import {
   openFromReview,
   pointAt,
   untilCameraStops,
-} from '../support/cameraScreen';
-import { tap } from '../support/renderApp';
-import { draftPageIds } from '../support/takePhotos';
+} from '../support/screens/cameraScreen';
+import { tap } from '../support/screens/renderApp';
+import { draftPageIds } from '../support/screens/takePhotos';
 
 jest.mock('expo-haptics');
 

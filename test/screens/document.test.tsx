@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Dimensions } from 'react-native';
-
 import { listPages, updatePage } from '@/db/pages';
 import type { Page } from '@/model/page';
-
 import { DAY } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
-import { renderApp, tap, typeInto } from '../support/renderApp';
+import { renderApp, tap, typeInto } from '../support/screens/renderApp';
 import { openTestApp, type TestApp } from '../support/testApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));

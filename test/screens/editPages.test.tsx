@@ -5,7 +5,7 @@ import { addDocument } from '../support/addDocument';
 import { capture, draftPages, idsOf, scanOf } from '../support/drafts';
 import { setVaultLock } from '../support/library';
 import { markPage } from '../support/marks';
-import { renderApp, tap } from '../support/renderApp';
+import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp, restart, settle } from '../support/testApp';
 
 async function appWithDocument() {

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-
-import { renderApp, tap } from '../support/renderApp';
+import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp } from '../support/testApp';
 
 const START_TRIAL = 'Start 7-day free trial';

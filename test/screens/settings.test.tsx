@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { addDocument } from '../support/addDocument';
-import { renderApp, tap } from '../support/renderApp';
+import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp } from '../support/testApp';
 
 async function openSettings() {

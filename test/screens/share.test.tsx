@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 import { addDocument } from '../support/addDocument';
-import { layOutStage, shareAndRead, touch } from '../support/markScreens';
 import { blackShare, readExport } from '../support/pdf/exportedPdf';
-import { renderApp, tap, typeInto } from '../support/renderApp';
+import { layOutStage, shareAndRead, touch } from '../support/screens/markScreens';
+import { renderApp, tap, typeInto } from '../support/screens/renderApp';
 import { openTestApp, type TestApp } from '../support/testApp';
 
 async function openShare(texts: string[], fields = {}): Promise<TestApp> {

@@ -1,8 +1,7 @@
 import { PRESET_VAULT_IDS } from '@/model/vault';
-
 import { MINUTE } from '../fakes/clock';
 import { leaveAndReturn, setVaultLock } from '../support/library';
-import { openTestApp, restart, settle, type TestApp } from '../support/testApp';
+import { openTestApp, restart, setPro, type TestApp } from '../support/testApp';
 
 const { contracts, ids, notes } = PRESET_VAULT_IDS;
 
@@ -98,11 +97,15 @@ test('a lock that is removed and put back must be opened again', async () => {
   expect(isReadable(ids)).toBe(false);
 });
 
-test('after Pro lapses a vault stays locked, and still opens', async () => {
-  app.services.billing.endPro();
-  await settle(app);
+test('a vault stays locked after Pro lapses', async () => {
+  await setPro(app, false);
 
   expect(isReadable(ids)).toBe(false);
+});
+
+test('a vault can still be unlocked after Pro lapses', async () => {
+  await setPro(app, false);
+
   expect(await unlock(ids)).toBe(true);
 });
 

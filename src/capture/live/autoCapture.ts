@@ -1,7 +1,7 @@
 import type { Corners } from '@/model/geometry';
 import { compareInk, type Likeness } from '../ink/compareInk';
 import { mapInk, type InkMap } from '../ink/inkMap';
-import { findObstacle, isCutOff, type Obstacle } from './findObstacle';
+import { findObstacle, runsOffFrame, type Obstacle } from './findObstacle';
 import type { LiveFrame } from './LiveFrame';
 import { rememberPage, type PageMemory } from './pageMemory';
 import { inOrderOf, movement } from './steadyOutline';
@@ -66,7 +66,7 @@ export function createAutoCapture() {
     }
 
     const stillMs = now.time - settled.time;
-    if (isCutOff(now.corners) && stillMs < CUT_OFF_HOLD_MS) return 'cutOff';
+    if (runsOffFrame(now.corners) && stillMs < CUT_OFF_HOLD_MS) return 'cutOff';
     return stillMs < holdMs || identity === 'unsure' ? 'moving' : 'ready';
   }
 

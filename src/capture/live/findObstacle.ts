@@ -19,7 +19,7 @@ const FRAME_BORDER = 0.003;
 const BLANK_TIP = 0.02;
 const LEAST_SHARPNESS = 0.48;
 
-export function isCutOff(corners: Corners): boolean {
+export function runsOffFrame(corners: Corners): boolean {
   if (areaOf(corners) >= FILLS_FRAME) return false;
   const offFrame = corners.filter((corner) => !isInFrame(corner, FRAME_BORDER));
   return offFrame.length > 1 || offFrame.some((corner) => !isInFrame(corner, -BLANK_TIP));

@@ -1,7 +1,7 @@
 import type { GreyImage } from '@/imaging/GreyImage';
 import type { Corners, Point } from '@/model/geometry';
 import { homographyOnto, project } from '@/rules/geometry/perspective';
-import type { LiveFrame } from './LiveFrame';
+import { NEUTRAL, type LiveFrame } from './LiveFrame';
 
 /** The two ratios stay the same when a surface is darker, or in shadow. */
 export interface Colour {
@@ -10,7 +10,6 @@ export interface Colour {
   greenOverBlue: number;
 }
 
-const NEUTRAL = 128;
 const SPOT_LINES = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9];
 const SPOTS = SPOT_LINES.flatMap((y) => SPOT_LINES.map((x) => ({ x, y })));
 /** What has less than this share of the page's light is print or deep shadow. */

@@ -53,7 +53,8 @@ export function startDraftWorker(
 
   const work = coalesce(async () => {
     while (!isInBackground()) {
-      const [draft, page] = [keeper.current(), nextPage()];
+      const draft = keeper.current();
+      const page = nextPage();
       if (!draft || !page) return;
       await advance(draft, page);
     }

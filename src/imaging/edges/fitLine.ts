@@ -21,8 +21,11 @@ export function offsetAt({ start, end }: Shift, along: number): number {
 }
 
 function refit(sightings: Sighting[], previous: Shift, tolerance: number): Shift {
-  let [startSquared, endSquared, mixed] = [DAMPING, DAMPING, 0];
-  let [startPull, endPull] = [0, 0];
+  let startSquared = DAMPING;
+  let endSquared = DAMPING;
+  let mixed = 0;
+  let startPull = 0;
+  let endPull = 0;
   for (const { along, offset, weight } of sightings) {
     const miss = (offset - offsetAt(previous, along)) / tolerance;
     const trust = weight / (1 + miss * miss) ** 2;

@@ -20,6 +20,7 @@ const PRINT = { share: 0.005, contrast: 12 };
 const PAPER_WHITE = 245;
 /** A side is level or plumb within this many radians, a quarter of a degree. */
 const LEVEL = 0.0044;
+const SIGNS_NEEDED = 2;
 
 /** The brightness at points outside the outline. */
 function tonesAround(skia: SkiaApi, picture: SkImage, outline: Corners): number[] {
@@ -68,5 +69,5 @@ export function isScreenshotOrScan(skia: SkiaApi, picture: SkImage, outline: Cor
     ground >= PAPER_WHITE,
     isDeadLevel(outline, sizeOf(picture)),
   ];
-  return signs.filter(Boolean).length >= 2;
+  return signs.filter(Boolean).length >= SIGNS_NEEDED;
 }

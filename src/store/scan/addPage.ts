@@ -6,20 +6,19 @@ import type { Placement } from '@/model/draft';
 import { usableFilter } from '@/rules/plans';
 import type { Core } from '../Core';
 
-interface NewPhoto {
+export interface NewPhoto {
   /** A temporary file, which is taken over, or removed if it cannot be. */
   uri: string;
   isUpright: boolean;
   placement: Placement;
-  /** Where the scan goes, if this is its first page. */
-  openVaultId: string | null;
 }
 
 /** Resolves with the page's id, once its photo is on disk and the draft points at it. */
 export async function addPage(
   { services, planStore, settingsStore }: Core,
   keeper: DraftKeeper,
-  { uri, isUpright, placement, openVaultId }: NewPhoto,
+  { uri, isUpright, placement }: NewPhoto,
+  openVaultId: string | null,
 ): Promise<string> {
   const { files, photos, newId } = services;
   const retaken = findPage(keeper.current(), placement.retake);

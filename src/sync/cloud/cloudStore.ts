@@ -71,8 +71,9 @@ export function createCloudStore(
       for (const id of versionsOf(documentId)) read.set(id, await readBundle(documentId, id));
 
       const whole = [...read.values()].filter((result) => typeof result !== 'string');
-      for (const replaced of whole.flatMap(({ version }) => version.ancestors))
+      for (const replaced of whole.flatMap(({ version }) => version.ancestors)) {
         read.delete(replaced);
+      }
 
       const latest = [...read.values()];
       return {

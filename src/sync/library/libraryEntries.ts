@@ -76,8 +76,9 @@ function mergeEntry(ours: LibraryEntry, theirs: LibraryEntry): LibraryEntry {
 /** Field by field, so a rename here and a lock there both survive. The order of merging is free. */
 export function mergeEntries(ours: LibraryEntry[], theirs: LibraryEntry[]): LibraryEntry[] {
   const merged = byId(ours);
-  for (const entry of theirs)
+  for (const entry of theirs) {
     merged.set(entry.id, mergeEntry(merged.get(entry.id) ?? entry, entry));
+  }
   return inOrder(merged);
 }
 

@@ -106,17 +106,25 @@ test('the last page cannot be deleted', async () => {
   await expect(scan.removePage(pageIds[2])).rejects.toThrow('at least one page');
 });
 
-test('a rotation clears a page’s marks, and a filter does not', async () => {
+test('a rotation clears a page’s marks', async () => {
   const { app, scan, pageIds } = await editing();
-  const [turned, filtered] = pageIds;
-  await markPage(app, turned);
-  await markPage(app, filtered);
-  await scan.rotate(turned);
-  await scan.setFilter([filtered], 'bw');
+  await markPage(app, pageIds[0]);
 
+  await scan.rotate(pageIds[0]);
   await scan.save();
 
-  expect(await listAnnotations(app.db, turned)).toHaveLength(0);
+  expect(await listAnnotations(app.db, pageIds[0])).toHaveLength(0);
+});
+
+test('a page with a new filter keeps its marks, even when another is rotated', async () => {
+  const { app, scan, pageIds } = await editing();
+  const [turned, filtered] = pageIds;
+  await markPage(app, filtered);
+
+  await scan.rotate(turned);
+  await scan.setFilter([filtered], 'bw');
+  await scan.save();
+
   expect(await listAnnotations(app.db, filtered)).toHaveLength(1);
 });
 

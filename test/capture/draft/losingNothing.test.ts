@@ -118,17 +118,29 @@ test('a capture that finds the disk full is not counted, and the draft is kept',
   expect(idsOf(draftPages(app))).toEqual(ids);
 });
 
-test('a Save that finds the disk full charges nothing, and works once there is room', async () => {
-  const app = await openTestApp();
-  const pageIds = await capturePages(app, 1);
-  const write = jest.spyOn(app.services.files, 'write').mockRejectedValue(DISK_FULL);
-  await expect(scanOf(app).save()).rejects.toBe(DISK_FULL);
-  expect(scansLeft(app)).toBe(5);
+describe('a Save that finds the disk full', () => {
+  async function saveOnFullDisk() {
+    const app = await openTestApp();
+    const pageIds = await capturePages(app, 1);
+    const write = jest.spyOn(app.services.files, 'write').mockRejectedValue(DISK_FULL);
+    await expect(scanOf(app).save()).rejects.toBe(DISK_FULL);
+    write.mockRestore();
+    return { app, pageIds };
+  }
 
-  write.mockRestore();
-  const documentId = await scanOf(app).save();
+  test('charges nothing', async () => {
+    const { app } = await saveOnFullDisk();
 
-  expect(await getDocument(app.db, documentId)).toMatchObject({ pageIds });
+    expect(scansLeft(app)).toBe(5);
+  });
+
+  test('works once there is room', async () => {
+    const { app, pageIds } = await saveOnFullDisk();
+
+    const documentId = await scanOf(app).save();
+
+    expect(await getDocument(app.db, documentId)).toMatchObject({ pageIds });
+  });
 });
 
 test('one damaged photo does not fail the other pages', async () => {

@@ -26,13 +26,21 @@ test('Save straight after 50 captures stores every page in order, with its corne
   expect(pages).toMatchObject(ids.map((id) => ({ id, corners: INSET_CORNERS, stage: 'toRender' })));
 });
 
-test('Save ends the draft and removes its working copies', async () => {
+test('Save ends the draft', async () => {
   const app = await openHeldApp();
   await capture(app);
 
   await scanOf(app).save();
 
   expect(scanOf(app).draft).toBeNull();
+});
+
+test('Save removes the draft’s working copies', async () => {
+  const app = await openHeldApp();
+  await capture(app);
+
+  await scanOf(app).save();
+
   expect(await fileFaults(app)).toEqual(NO_FILE_FAULTS);
 });
 

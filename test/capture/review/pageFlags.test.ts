@@ -21,8 +21,9 @@ function printedPage({ seed = 1, lines = 34, blur = [0, 0], upsideDown = false }
   const page = paintImage(skia, size, (canvas, own) => {
     const [ink, lens] = [own(skia.Paint()), own(skia.Paint())];
     canvas.clear(skia.Color('#ddd'));
-    if (blur[0] > 0)
+    if (blur[0] > 0) {
       lens.setImageFilter(own(skia.ImageFilter.MakeBlur(blur[0], blur[1], TileMode.Decal)));
+    }
     canvas.saveLayer(lens);
     if (upsideDown) canvas.rotate(180, size.width / 2, size.height / 2);
     for (let line = 0; line < lines; line++) {
@@ -47,11 +48,14 @@ test('sharp pages with different words are not flagged', async () => {
   expect(await flagsFor(printedPage({ seed: 1 }), printedPage({ seed: 2 }))).toEqual([null, null]);
 });
 
-test('a blank page is flagged, but not one with a single line', async () => {
-  expect(await flagsFor(printedPage({ lines: 0 }), printedPage({ lines: 1 }))).toEqual([
-    'blank',
-    null,
-  ]);
+test('a blank page is flagged', async () => {
+  expect(await flagsFor(printedPage({ lines: 0 }))).toEqual(['blank']);
+});
+
+test('a page with a single line is neither blank nor like the blank page before it', async () => {
+  const [, flag] = await flagsFor(printedPage({ lines: 0 }), printedPage({ lines: 1 }));
+
+  expect(flag).toBeNull();
 });
 
 test.each([

@@ -94,8 +94,9 @@ export function createGoogleDrive(
 
     async signIn() {
       const granted = await authorise({ askUser: true });
-      if (!granted)
+      if (!granted) {
         throw new UserError('Sync needs access to Flatleaf’s own files in your Google Drive.');
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Reader, Transaction } from './Database';
+import type { Reader, Transaction } from '../Database';
 
 /** By the page queue, or by the user in Edit pages. A retake is a new page, and starts afresh. */
 export async function wasTurned(reader: Reader, pageId: string): Promise<boolean> {

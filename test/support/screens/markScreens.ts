@@ -2,9 +2,9 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { pointsOf } from '@/rules/marks/strokes';
-import { readExport } from './pdf/exportedPdf';
+import { readExport } from '../pdf/exportedPdf';
+import type { TestApp } from '../testApp';
 import { tap } from './renderApp';
-import type { TestApp } from './testApp';
 
 /** Jest lays nothing out. On this stage a page from `addDocument` is 420 by 594, 12 from the corner. */
 export const STAGE = { width: 444, height: 618 };

@@ -1,13 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
-
-import { FRAME_MS } from './live/film';
-import { frameOf, ON_DESK, type Scene } from './live/scenes';
-import { typedSheet } from './live/sheets';
+import { FRAME_MS } from '../live/film';
+import { frameOf, ON_DESK, type Scene } from '../live/scenes';
+import { typedSheet } from '../live/sheets';
+import { openTestApp, type TestApp } from '../testApp';
 import { renderApp, tap } from './renderApp';
 import { draftPageIds, takePhotos } from './takePhotos';
-import { openTestApp, type TestApp } from './testApp';
 
 export const firstPage: Scene = { sheet: typedSheet(1) };
 export const secondPage: Scene = { sheet: typedSheet(2) };

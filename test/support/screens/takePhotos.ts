@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-
+import { draftPages, idsOf } from '../drafts';
+import type { TestApp } from '../testApp';
 import { tap } from './renderApp';
-import type { TestApp } from './testApp';
 
 export function draftPageIds(app: TestApp): string[] {
-  return app.scanStore.getState().draft?.pages.map((page) => page.id) ?? [];
+  return idsOf(draftPages(app));
 }
 
 function nextPageAdded(app: TestApp): Promise<void> {
