@@ -1,6 +1,6 @@
 import { useApp } from './useApp';
 
 export function useMessages() {
-  const { notify, confirm } = useApp().messageStore.getState();
-  return { notify, confirm };
+  const { notify, dismissNotice, confirm } = useApp().messageStore.getState();
+  return { notify, dismissNotice, confirm };
 }

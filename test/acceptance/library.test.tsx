@@ -1,14 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-
 import { getDocument } from '@/db/documents';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 import { MATCH_HIGHLIGHT } from '@/theme/libraryColours';
-
 import { DAY } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';
-import { renderApp, tap, typeInto } from '../support/renderApp';
+import { renderApp, tap, typeInto } from '../support/screens/renderApp';
 import { openTestApp, type TestApp } from '../support/testApp';
 
 let app: TestApp;
@@ -89,6 +87,21 @@ test('Undo brings a deleted document back', async () => {
   await tap('Undo');
 
   expect(await screen.findByText('Lease')).toBeOnTheScreen();
+});
+
+test('Undo is no longer offered once the document is deleted for good', async () => {
+  await addDocument(app, { title: 'Lease' });
+  await renderApp(app);
+  await tap('Actions for Lease');
+  await tap('Delete');
+  await findButton('Undo');
+
+  router.navigate('/trash');
+  await tap('Delete now');
+  await tap('Delete');
+
+  await screen.findByText('Nothing in the Trash');
+  expect(screen.queryAllByText('Undo').length).toBe(0);
 });
 
 describe('with two documents selected', () => {

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';
-import { touch } from '../support/markScreens';
-import { renderApp, tap } from '../support/renderApp';
+import { touch } from '../support/screens/markScreens';
+import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp } from '../support/testApp';
 
 test('a link that leads nowhere offers the way back to the Library', async () => {
@@ -21,7 +20,7 @@ test('a sheet closes when it is pulled down', async () => {
 
   await touch('pull sheet', [100, 0, 100, 120]);
 
-  await waitFor(() => expect(screen.queryAllByRole('radio')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByRole('radio').length).toBe(0));
 });
 
 describe('a screen that throws', () => {

@@ -2,12 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
 import { FULL_FRAME } from '@/model/geometry';
-
 import { INSET_CORNERS } from '../fakes/edgeDetector';
 import { capturePages, draftPages, idsOf, scanOf } from '../support/drafts';
-import { renderApp, tap } from '../support/renderApp';
+import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp, restart } from '../support/testApp';
 
 async function reviewing(pageCount: number, { findsEdges = true } = {}) {
@@ -118,7 +116,7 @@ describe('the strip', () => {
   test('moves a page for a screen reader', async () => {
     const { app, ids } = await reviewing(2);
 
-    await askScreenReaderTo('later', /^Page 1/);
+    await askScreenReaderTo('Move later', /^Page 1/);
 
     await waitFor(() => expect(idsOf(draftPages(app))).toEqual([ids[1], ids[0]]));
   });
@@ -150,7 +148,7 @@ describe('cropping', () => {
     const { app } = await reviewing(1);
     await tap('Crop');
 
-    await askScreenReaderTo('right', 'Top left corner');
+    await askScreenReaderTo('Move right', 'Top left corner');
     await tap('Done');
 
     await waitFor(() => expect(draftPages(app)[0].corners?.[0]).toEqual({ x: 0.04, y: 0.02 }));

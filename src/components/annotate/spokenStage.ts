@@ -1,4 +1,4 @@
-import type { AccessibilityActionEvent } from 'react-native';
+import { moveActions, spokenActions } from '@/components/ui';
 import type { Annotation } from '@/model/annotation';
 import { boundsOf, keepOnPage, placeMark } from '@/rules/marks/marks';
 import { countOf } from '@/rules/plural';
@@ -26,21 +26,13 @@ export function spokenStage({ page, marks, selected, select, replace }: MarkEdit
 
   if (selected) {
     const box = boundsOf(selected, page);
-    const moveBy = (dx: number, dy: number) => () =>
+    const moveBy = (dx: number, dy: number) =>
       replace(placeMark(selected, keepOnPage({ ...box, x: box.x + dx, y: box.y + dy }), page));
-    actions['Move left'] = moveBy(-STEP, 0);
-    actions['Move right'] = moveBy(STEP, 0);
-    actions['Move up'] = moveBy(0, -STEP);
-    actions['Move down'] = moveBy(0, STEP);
+    Object.assign(actions, moveActions(STEP, moveBy));
 
     const name = selected.text ?? KIND_NAMES[selected.kind];
     sentences.push(`Selected: ${name}, ${percent(box.x)} across, ${percent(box.y)} down`);
   }
 
-  return {
-    label: sentences.join('. '),
-    accessibilityActions: Object.keys(actions).map((name) => ({ name, label: name })),
-    onAccessibilityAction: (event: AccessibilityActionEvent) =>
-      actions[event.nativeEvent.actionName]?.(),
-  };
+  return { label: sentences.join('. '), ...spokenActions(actions) };
 }

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, LargeHeader, ProgressBar, Screen, Text } from '@/components/ui';
+import { Button, ButtonBar, EmptyState, Icon, ProgressBar, Screen, Text } from '@/components/ui';
 import { countOf } from '@/rules/plural';
-import { contentColumn, space } from '@/theme';
+import { space } from '@/theme';
 
 import type { Saving } from './useSave';
 import { showDocument, useSaveProgress, type PageProgress } from './useSaveProgress';
@@ -19,6 +18,8 @@ const STEPS: Record<PageProgress, { text: string; share: number }> = {
 
 /** In a long scan the page being worked on is out of view, so this line must keep moving. */
 function summaryOf(pages: PageProgress[]): string {
+  if (pages.length === 1) return 'Cropping the page and removing shadows';
+
   const share = (wanted: PageProgress) =>
     `${pages.filter((progress) => progress === wanted).length} of ${countOf(pages.length, 'page')}`;
   return pages.includes('findingEdges')
@@ -52,32 +53,26 @@ export function SaveProgress({ saving }: { saving: Saving }) {
 
   return (
     <Screen>
-      <LargeHeader title="Saving" />
-      <View style={styles.body}>
-        <Text colour="secondary" inBar style={styles.summary}>
-          {summaryOf(pages)}
-        </Text>
-        <FlashList
-          data={pages}
-          renderItem={({ item, index }) => <PageRow number={index + 1} progress={item} />}
-        />
+      <EmptyState icon="sparkles-outline" title="Saving" message={summaryOf(pages)}>
+        {pages.map((progress, index) => (
+          <PageRow key={index} number={index + 1} progress={progress} />
+        ))}
+      </EmptyState>
+      <ButtonBar>
         <Button
+          compact
           label="Continue without waiting"
           variant="surface"
           disabled={!saving.isStored}
           onPress={() => showDocument(saving.draft)}
-          style={styles.button}
         />
-      </View>
+      </ButtonBar>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { ...contentColumn, flex: 1 },
-  summary: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  row: { gap: space.sm, paddingVertical: space.md, paddingHorizontal: space.lg },
+  row: { width: 280, maxWidth: '100%', gap: space.sm, paddingVertical: space.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   name: { flexGrow: 1 },
-  button: { margin: space.lg },
 });

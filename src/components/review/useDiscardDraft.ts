@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { hasUnsavedWork } from '@/capture/draft/draftChanges';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -21,12 +21,14 @@ function discardQuestion(draft: Draft): Question {
 /** Asks first if anything would be lost, and resolves with whether the draft is gone. */
 export function useDiscardDraft(): () => Promise<boolean> {
   const { scanStore } = useApp();
-  const { confirm } = useMessages();
+  const { confirm, dismissNotice } = useMessages();
   const attempt = useAttempt();
 
   return async () => {
     const { draft, discard } = scanStore.getState();
     if (draft && hasUnsavedWork(draft) && !(await confirm(discardQuestion(draft)))) return false;
+    // Undo has no draft to put a page back into after this.
+    dismissNotice();
     return attempt(discard);
   };
 }
@@ -34,9 +36,13 @@ export function useDiscardDraft(): () => Promise<boolean> {
 /** Makes Close and Android's back button discard the draft, or stay if the user keeps it. */
 export function useDiscardOnLeaving(): void {
   const navigation = useNavigation();
+  const { key } = useRoute();
   const discard = useDiscardDraft();
 
   usePreventRemove(useDraft() !== null, async ({ data }) => {
-    if (await discard()) navigation.dispatch(data.action);
+    if (!(await discard())) return;
+    // The second half of a double tap may have closed it meanwhile.
+    const isOpen = navigation.getState()?.routes.some((route) => route.key === key);
+    if (isOpen) navigation.dispatch(data.action);
   });
 }

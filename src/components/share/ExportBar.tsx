@@ -1,9 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomBar, Button, ProgressBar, Text } from '@/components/ui';
+import { Button, ButtonBar, ProgressBar, Text } from '@/components/ui';
 import type { ExportRequest } from '@/export/exportPdf';
-import { contentColumn, space, useColours } from '@/theme';
+import { space } from '@/theme';
 
 import { useExport } from './useExport';
 
@@ -24,11 +24,10 @@ function Progress({ progress, onCancel }: { progress: number; onCancel(): void }
 }
 
 export function ExportBar({ request, disabled }: { request: ExportRequest; disabled: boolean }) {
-  const { divider } = useColours();
   const { progress, share, print, cancel } = useExport(request);
 
   return (
-    <BottomBar style={[styles.bar, { borderTopColor: divider }]}>
+    <ButtonBar>
       <View style={styles.buttons}>
         {progress === null ? (
           <>
@@ -54,19 +53,12 @@ export function ExportBar({ request, disabled }: { request: ExportRequest; disab
           <Progress progress={progress} onCancel={cancel} />
         )}
       </View>
-    </BottomBar>
+    </ButtonBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: StyleSheet.hairlineWidth },
-  buttons: {
-    ...contentColumn,
-    flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
+  buttons: { flexDirection: 'row', gap: space.md },
   button: { minHeight: 50 },
   main: { flex: 1 },
   progress: { flex: 1, justifyContent: 'center', gap: space.sm },

@@ -13,7 +13,7 @@ import { TrashRow } from './TrashRow';
 
 export function TrashList({ cards }: { cards: TrashCard[] }) {
   const { purgeDocuments } = useLibraryActions();
-  const { confirm } = useMessages();
+  const { confirm, dismissNotice } = useMessages();
   const attempt = useAttempt();
 
   async function askAndPurge(doomed: TrashCard[]): Promise<void> {
@@ -25,7 +25,11 @@ export function TrashList({ cards }: { cards: TrashCard[] }) {
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed) await attempt(() => purgeDocuments(doomed.map((card) => card.id)));
+    if (!confirmed) return;
+
+    // It is too late now to undo a delete.
+    dismissNotice();
+    await attempt(() => purgeDocuments(doomed.map((card) => card.id)));
   }
 
   return (

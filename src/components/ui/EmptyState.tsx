@@ -11,7 +11,7 @@ interface EmptyStateProps {
   title: string;
   /** Says what to do next. */
   message: string;
-  /** Buttons. */
+  /** Usually buttons. */
   children?: ReactNode;
 }
 

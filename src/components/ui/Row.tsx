@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, space, useColours } from '@/theme';
 
@@ -22,6 +22,9 @@ interface RowProps extends Pick<TappableProps, 'role' | 'aria-checked' | 'disabl
   /** Replaces the chevron of a card row. */
   accessory?: ReactNode;
 }
+
+/** What is left to say of a row whose kind of control is settled. */
+export type RowContent = Omit<RowProps, 'onPress' | 'accessory' | 'role' | 'aria-checked'>;
 
 export function Row({
   title,
@@ -65,56 +68,6 @@ export function Row({
   );
 }
 
-type BaseProps = Omit<RowProps, 'onPress' | 'accessory' | 'role' | 'aria-checked'>;
-
-interface SwitchRowProps extends BaseProps {
-  value: boolean;
-  onChange(value: boolean): void;
-}
-
-/** The whole row is the control, so the switch itself only shows the state. */
-export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
-  const colours = useColours();
-  const shown = (
-    <View aria-hidden style={styles.untouchable}>
-      <Switch
-        value={value}
-        trackColor={{ true: colours.band, false: colours.muted }}
-        thumbColor={colours.onBand}
-      />
-    </View>
-  );
-  return (
-    <Row
-      {...row}
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      accessory={shown}
-    />
-  );
-}
-
-interface ChoiceRowProps extends BaseProps {
-  chosen: boolean;
-  onPress(): void;
-  /** Several can be chosen at once. */
-  multiple?: boolean;
-}
-
-const CHOICE_ICONS = {
-  checkbox: { on: 'checkbox', off: 'square-outline' },
-  radio: { on: 'radio-button-on', off: 'radio-button-off' },
-} as const;
-
-/** One option in a sheet. */
-export function ChoiceRow({ chosen, multiple, ...row }: ChoiceRowProps) {
-  const role = multiple ? 'checkbox' : 'radio';
-  const { on, off } = CHOICE_ICONS[role];
-  const mark = <Icon name={chosen ? on : off} colour={chosen ? 'primary' : 'muted'} />;
-  return <Row plain {...row} role={role} aria-checked={chosen} accessory={mark} />;
-}
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -132,5 +85,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   title: { flexShrink: 1 },
-  untouchable: { pointerEvents: 'none' },
 });

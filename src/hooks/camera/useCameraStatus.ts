@@ -7,7 +7,7 @@ import { onReturnToApp } from '@/services/Lifecycle';
 import { useApp } from '../useApp';
 
 export type Unavailability = 'denied' | Exclude<CameraTrouble, 'interrupted'>;
-export type CameraStatus = 'off' | 'starting' | 'ready' | 'interrupted' | Unavailability;
+type CameraStatus = 'off' | 'starting' | 'ready' | 'interrupted' | Unavailability;
 
 function usePermission(): 'asking' | 'granted' | 'denied' {
   const { camera, lifecycle } = useApp().services;

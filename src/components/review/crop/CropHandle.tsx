@@ -1,4 +1,4 @@
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -6,6 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { moveCorner } from '@/capture/review/moveCorner';
+import { moveActions, spokenActions } from '@/components/ui';
 import type { Corners, Size } from '@/model/geometry';
 import { clampToPhoto } from '@/rules/geometry/points';
 import { radius, useColours } from '@/theme';
@@ -18,12 +19,6 @@ const NAMES = ['Top left corner', 'Top right corner', 'Bottom right corner', 'Bo
 
 /** A screen reader's steps, as a share of the photo. */
 const STEP = 0.02;
-const NUDGES = [
-  { name: 'left', label: 'Move left', x: -STEP, y: 0 },
-  { name: 'right', label: 'Move right', x: STEP, y: 0 },
-  { name: 'up', label: 'Move up', x: 0, y: -STEP },
-  { name: 'down', label: 'Move down', x: 0, y: STEP },
-];
 
 interface CropHandleProps {
   index: number;
@@ -57,11 +52,9 @@ export function CropHandle({ index, corners, heldIndex, size }: CropHandleProps)
     return { transform: [{ translateX: x * size.width }, { translateY: y * size.height }] };
   });
 
-  function nudge({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = NUDGES.find(({ name }) => name === nativeEvent.actionName);
-    if (!step) return;
+  function nudge(dx: number, dy: number): void {
     const { x, y } = clampToPhoto(corners.get()[index]);
-    corners.set(moveCorner(corners.get(), index, { x: x + step.x, y: y + step.y }));
+    corners.set(moveCorner(corners.get(), index, { x: x + dx, y: y + dy }));
   }
 
   return (
@@ -69,8 +62,7 @@ export function CropHandle({ index, corners, heldIndex, size }: CropHandleProps)
       <Animated.View
         accessible
         aria-label={NAMES[index]}
-        accessibilityActions={NUDGES.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={nudge}
+        {...spokenActions(moveActions(STEP, nudge))}
         style={[styles.reach, place]}
       >
         <View

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -7,7 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import type { PageFlag } from '@/capture/review/pageFlags';
-import { Icon, PageButton } from '@/components/ui';
+import { Icon, PageButton, spokenActions } from '@/components/ui';
 import type { DraftPage } from '@/model/draft';
 import { opacity, PAGE_TILE, space, useColours } from '@/theme';
 import { FLAG_TEXTS } from '../FlagBanner';
@@ -17,11 +17,6 @@ import { SLOT_WIDTH, slotDuringDrag, TILE } from './stripLayout';
 const BORDER = PAGE_TILE.borderWidth;
 const PICTURE = { width: TILE.width - 2 * BORDER, height: TILE.height - 2 * BORDER };
 const SLIDE = { duration: 150 };
-
-const MOVES = [
-  { name: 'earlier', label: 'Move earlier', places: -1 },
-  { name: 'later', label: 'Move later', places: 1 },
-];
 
 interface PageTileProps {
   page: DraftPage;
@@ -47,10 +42,10 @@ export const PageTile = memo(function PageTile(props: PageTileProps) {
     transform: [{ translateX: (slot.get() - index) * SLOT_WIDTH }],
   }));
 
-  function move({ nativeEvent }: AccessibilityActionEvent): void {
-    const chosen = MOVES.find(({ name }) => name === nativeEvent.actionName);
-    if (chosen) onMove(page.id, index + chosen.places);
-  }
+  const moves = spokenActions({
+    'Move earlier': () => onMove(page.id, index - 1),
+    'Move later': () => onMove(page.id, index + 1),
+  });
 
   return (
     <Animated.View style={[styles.slot, slide, index === liftedIndex && styles.lifted]}>
@@ -58,8 +53,7 @@ export const PageTile = memo(function PageTile(props: PageTileProps) {
         label={flag ? `Page ${index + 1}. ${FLAG_TEXTS[flag]}` : `Page ${index + 1}`}
         number={index + 1}
         isInView={isInView}
-        accessibilityActions={MOVES.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={move}
+        {...moves}
         onPress={() => onShow(index)}
       >
         <PageThumbnail page={page} size={PICTURE} />
