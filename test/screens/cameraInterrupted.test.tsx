@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
 import {
   findReview,
   findShutter,

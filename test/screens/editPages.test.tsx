@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listPages } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 import { addDocument } from '../support/addDocument';
@@ -37,6 +37,21 @@ test('closing without a change asks nothing, and leaves no draft', async () => {
 
   await screen.findByRole('button', { name: 'Share' });
   expect(scanOf(app).draft).toBeNull();
+});
+
+test('a double tap on Close leaves the document open', async () => {
+  const { app, id } = await appWithDocument();
+  await renderApp(app, `/document/${id}`);
+  await tap('Edit pages');
+  await screen.findByRole('button', { name: 'Save' });
+  const close = screen.getByRole('button', { name: 'Close' });
+
+  fireEvent.press(close);
+  fireEvent.press(close);
+  await waitFor(() => expect(scanOf(app).draft).toBeNull());
+  await settle(app);
+
+  expect(await screen.findByRole('button', { name: 'Annotate' })).toBeOnTheScreen();
 });
 
 test.each([
