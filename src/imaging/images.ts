@@ -47,7 +47,7 @@ export function paintImage(
 }
 
 /** Stretches an image over `size`. Mipmaps keep fine print from aliasing when it shrinks. */
-export function drawStretched(skia: SkiaApi, canvas: SkCanvas, image: SkImage, size: Size): void {
+export function drawStretched(canvas: SkCanvas, image: SkImage, size: Size): void {
   // Scaling the canvas, because drawImageRectOptions ignores mipmaps.
   canvas.save();
   canvas.scale(size.width / image.width(), size.height / image.height());
@@ -56,7 +56,7 @@ export function drawStretched(skia: SkiaApi, canvas: SkCanvas, image: SkImage, s
 }
 
 export function resizeImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
-  return paintImage(skia, size, (canvas) => drawStretched(skia, canvas, image, size));
+  return paintImage(skia, size, (canvas) => drawStretched(canvas, image, size));
 }
 
 export function readRgba(image: SkImage): Uint8Array {

@@ -17,7 +17,7 @@ export function makeUprightJpeg(skia: SkiaApi, file: Uint8Array, longSide: numbe
     if (!surface) throw new Error('There is no memory for another image.');
     const canvas = own(surface).getCanvas();
     canvas.clear(skia.Color('white'));
-    drawStretched(skia, canvas, photo, size);
+    drawStretched(canvas, photo, size);
     return encodeJpeg(own(surface.makeImageSnapshot()), PHOTO_QUALITY);
   });
 }

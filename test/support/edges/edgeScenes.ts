@@ -67,7 +67,7 @@ function drawDesk(skia: SkiaApi, canvas: SkCanvas, size: Size, colour: number[])
   });
   disposing((own) => {
     const texture = own(imageFromRgba(skia, new Uint8Array(grain.flat()), DESK_TEXTURE));
-    drawStretched(skia, canvas, texture, size);
+    drawStretched(canvas, texture, size);
   });
 }
 
