@@ -4,7 +4,7 @@ import type { PageRecipe } from '@/model/page';
 import { areaOf, inPixels, isConvex, startingAt } from '@/rules/geometry/corners';
 import { isInFrame } from '@/rules/geometry/points';
 import { disposing } from './disposing';
-import { readRgba, sizeOf } from './images';
+import { BYTES_PER_PIXEL, readRgba, sizeOf } from './images';
 import { MipmapMode, type SkiaApi } from './skia';
 import { truePageSize } from './truePageSize';
 import { warpImage } from './warpImage';
@@ -13,14 +13,13 @@ import { warpImage } from './warpImage';
 const FIRST_CORNER = { 0: 0, 90: 3, 180: 2, 270: 1 };
 
 const PAPER_SAMPLE = { width: 32, height: 32 };
-const CHANNELS = 4;
 
 /** The page's median colour. */
 function paperColour(skia: SkiaApi, photo: SkImage, corners: Corners): SkColor {
   const sample = { corners, size: PAPER_SAMPLE };
   const rgba = disposing((own) => readRgba(own(warpImage(skia, photo, sample))));
   const [red, green, blue] = [0, 1, 2].map((channel) => {
-    const values = rgba.filter((_, index) => index % CHANNELS === channel).sort();
+    const values = rgba.filter((_, index) => index % BYTES_PER_PIXEL === channel).sort();
     return values[values.length / 2];
   });
   return skia.Color(`rgb(${red}, ${green}, ${blue})`);

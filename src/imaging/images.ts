@@ -1,7 +1,5 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
-
 import type { Size } from '@/model/geometry';
-
 import { disposing, type Own } from './disposing';
 import { AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, type SkiaApi } from './skia';
 
@@ -12,7 +10,7 @@ export interface EncodedImage extends Size {
 }
 
 const RGBA = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-const BYTES_PER_PIXEL = 4;
+export const BYTES_PER_PIXEL = 4;
 
 export function sizeOf(image: SkImage): Size {
   return { width: image.width(), height: image.height() };

@@ -1,8 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { GreyImage } from './GreyImage';
-import { readRgba, sizeOf } from './images';
+import { BYTES_PER_PIXEL, readRgba, sizeOf } from './images';
 
-const BYTES_PER_PIXEL = 4;
 const GREEN = 1;
 
 /** The green channel, which is most of brightness. */
