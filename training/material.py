@@ -10,6 +10,11 @@ import numpy as np
 from documents.fonts import Fonts, load_fonts
 from drawing.arrays import Grey, Quad
 
+# Sets of real photos, by the start of their file names.
+SINGLE_SHEETS = ("smartdoc/bg1", "smartdoc/bg2", "smartdoc/bg3", "smartdoc/bg4")
+STACKS = ("smartdoc/bg5",)
+OBJECTS = ("books/", "cards/", "notebooks/")
+
 
 @dataclass(frozen=True)
 class Photo:

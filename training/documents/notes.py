@@ -28,6 +28,18 @@ def notes(material: Material) -> Grey:
     return sheet.pixels
 
 
+def slip(material: Material) -> Grey:
+    """An envelope, index card or sticky note: blank but for a few faint words."""
+    sheet = Sheet(material, width=360, height=360 / uniform(1, 2.4))
+    sheet.font = choice(material.fonts.handwriting if chance(0.7) else material.fonts.every)
+    sheet.ink_strength = uniform(0.2, 0.9)
+    body = sheet.whole.inset(uniform(20, 110), sheet.height * uniform(0.1, 0.35))
+    size = min(uniform(14, 70), body.height - 1)
+    written = body._replace(height=min(body.height, size * uniform(1.1, 4)))
+    blocks.lines(sheet, written, size, short_share=0.5)
+    return sheet.pixels
+
+
 def _rule(sheet: Sheet, pitch: int) -> None:
     shade = randint(150, 228)
     first_row, margin = randint(0, 45), randint(0, 45)

@@ -8,7 +8,7 @@ from documents.sheet import PAPER
 from drawing.arrays import Grey
 from drawing.geometry import grown, side_lengths
 from drawing.images import adjust, straighten
-from material import Material
+from material import SINGLE_SHEETS, Material
 
 TRIM = 0.02
 """Cut from each side, so that a loose label brings no desk along."""
@@ -17,7 +17,7 @@ PAPER_PERCENTILE = 95
 
 
 def photographed_page(material: Material) -> Grey:
-    photo = choice(material.photos_named("smartdoc/"))
+    photo = choice(material.photos_named(*SINGLE_SHEETS))
     corners = photo.corners
     lengths = side_lengths(corners * photo.image.shape[::-1])
     width = int(lengths[0])

@@ -1,7 +1,6 @@
 """SOAP: Adam, run along the principal axes of each kernel's recent gradients.
 
-Keras has no such optimiser. It learns more from each picture than AdamW does, which matters on a
-CPU, where pictures are dear.
+Keras has no such optimiser.
 """
 
 import numpy as np

@@ -12,7 +12,7 @@ from scenes.scene import INPUT_SIZE, Scene
 
 USUAL_SHADOW_SHARE = 0.35
 GLARE_SHARE = 0.15
-DIM_SHARE = 0.08
+USUAL_DIM_SHARE = 0.07
 BURNT_OUT_SHARE = 0.06
 JPEG_SHARE = 0.15
 COARSE_SHRINK_SHARE = 0.08
@@ -27,7 +27,9 @@ def shrink(scene: Scene) -> Scene:
     return Scene(picture, mask, scene.corners)
 
 
-def photograph(scene: Scene, shadow_share: float = USUAL_SHADOW_SHARE) -> Scene:
+def photograph(
+    scene: Scene, shadow_share: float = USUAL_SHADOW_SHARE, dim_share: float = USUAL_DIM_SHARE
+) -> Scene:
     small = shrink(scene)
     image: Floats = small.picture * uneven_light()
     if chance(shadow_share):
@@ -35,7 +37,7 @@ def photograph(scene: Scene, shadow_share: float = USUAL_SHADOW_SHARE) -> Scene:
             image = image * cast_shadow()
     if chance(GLARE_SHARE):
         image = add_glare(image)
-    image = _expose(_focus(image))
+    image = _expose(_focus(image), dim=chance(dim_share))
     sensor_noise = noise(INPUT_SIZE, INPUT_SIZE, INPUT_SIZE // 2) * log_uniform(0.2, 2)
     picture = to_grey(image + sensor_noise)
     return Scene(_compress(picture) if chance(JPEG_SHARE) else picture, small.mask, small.corners)
@@ -51,10 +53,10 @@ def _focus(image: Floats) -> Floats:
     return image
 
 
-def _expose(image: Floats) -> Floats:
+def _expose(image: Floats, dim: bool) -> Floats:
     brightest = float(cv2.resize(image, (METERING_CELLS, METERING_CELLS)).max()) + 1
-    if chance(DIM_SHARE):
-        return image * min(1, uniform(55, 150) / brightest)
+    if dim:
+        return image * min(1, uniform(60, 160) / brightest)
     if chance(BURNT_OUT_SHARE):
         return image * min(1.6, uniform(255, 295) / brightest)
     return image * min(uniform(0.85, 1.25), uniform(210, 270) / brightest)

@@ -97,7 +97,7 @@ def _cup(material: Material, canvas: Grey, place: Points, size: float) -> None:
 def _gadget(material: Material, canvas: Grey, place: Points, size: float) -> None:
     """A phone, mouse, charger or closed laptop."""
     if size < LARGEST_WHITE_GADGET and chance(0.35):
-        level, roundness = uniform(180, 245), uniform(0.1, 0.4)
+        level, roundness = uniform(180, 245), uniform(0.15, 0.4)
     else:
         level, roundness = log_uniform(15, 140), log_uniform(0.02, 0.4)
     _stand(canvas, _face(material, level), _footprint(place, size), roundness)

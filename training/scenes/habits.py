@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from documents.books import cover, spread
 from documents.cards import card, ticket
-from documents.notes import notes
+from documents.notes import notes, slip
 from documents.photographed import photographed_page
 from documents.printed import magazine_page, office_page
 from documents.receipts import receipt
@@ -51,6 +51,7 @@ class Habits:
     dog_eared: float = 0.08
     torn: float = 0
     held: float = 0.08
+    in_dim_light: float = 0.06
 
 
 RECEIPT = Habits(
@@ -62,11 +63,12 @@ RECEIPT = Habits(
     on_dark_desk=0.3,
     on_newspaper=0.07,
     on_folder=0.3,
-    by_pale_neighbour=0.2,
+    by_pale_neighbour=0.16,
     over_card=0.1,
     stacked=0.08,
     torn=0.4,
     held=0.12,
+    in_dim_light=0.2,
 )
 NOTES = Habits(notes, on_folder=0.25, bound=0.55, spiral_if_bound=0.75, thick=0.3, rounded=0.15)
 CARD = Habits(card, bent=0, stacked=0, tinted=0.25, rounded=0.85, dog_eared=0, held=0.25)
@@ -77,6 +79,7 @@ DOCUMENTS: Mapping[Habits, float] = {
     Habits(photographed_page, on_busy_desk=0.18, stacked=0.17, bound=0.08): 7,
     RECEIPT: 28,
     NOTES: 13,
+    Habits(slip, on_pale_desk=0.15, on_busy_desk=0, by_pale_neighbour=0): 4.5,
     CARD: 7,
     Habits(ticket, on_pale_desk=0.45, stacked=0.01, tinted=0.4): 6,
     Habits(cover, bent=0.1, thick=0.5, stacked=0, dog_eared=0): 2.5,

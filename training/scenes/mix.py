@@ -12,10 +12,10 @@ from scenes.scene import Scene
 
 SCENE_KINDS: Mapping[Callable[[Material], Scene], float] = {
     document_on_desk: 61,
-    real_photo: 15,
-    no_page: 13,
-    close_up: 7,
-    imported: 4,
+    real_photo: 16,
+    no_page: 14,
+    close_up: 6,
+    imported: 3,
 }
 
 

@@ -1,11 +1,12 @@
 """Rooms, desks and cloth without a document."""
 
+from collections.abc import Callable, Mapping
 from random import choice, randint, uniform
 
 import numpy as np
 
 from drawing.arrays import Grey
-from drawing.dice import chance
+from drawing.dice import chance, weighted
 from drawing.images import WHITE, adjust
 from material import Material
 from scenes.camera import photograph, shrink
@@ -14,17 +15,11 @@ from scenes.clutter import scatter_around
 from scenes.framing import Framing, place
 from scenes.furniture import add_doors, table_under
 from scenes.scene import Scene
-from scenes.surfaces import any_surface, pale_surface, room
-
-ROOM_SHARE = 0.45
-DOOR_SHARE = 0.2
+from scenes.surfaces import any_surface, ornament, pale_surface, room
 
 
 def no_page(material: Material) -> Scene:
-    canvas = _room(material) if chance(ROOM_SHARE) else _desk(material)
-    if chance(DOOR_SHARE):
-        add_doors(material, canvas)
-    scene = Scene(canvas, mask=blank(), corners=np.empty((0, 2)))
+    scene = Scene(weighted(PLACES)(material), mask=blank(), corners=np.empty((0, 2)))
     return photograph(scene) if chance(0.6) else shrink(scene)
 
 
@@ -39,3 +34,18 @@ def _desk(material: Material) -> Grey:
     canvas = table_under(material, place(3, 4, Framing.BRIMMING), table_top)
     scatter_around(material, canvas, count=choice([0, randint(1, 3), randint(3, 7)]))
     return canvas
+
+
+def _doors(material: Material) -> Grey:
+    canvas = choice([_room, pale_surface])(material)
+    add_doors(material, canvas)
+    return canvas
+
+
+PLACES: Mapping[Callable[[Material], Grey], float] = {
+    _room: 34,
+    _desk: 34,
+    _doors: 13,
+    any_surface: 12,
+    ornament: 7,
+}

@@ -26,7 +26,8 @@ REACHING_HAND_SHARE = 0.05
 
 
 def document_on_desk(material: Material) -> Scene:
-    return photograph(_Desk(material, weighted(DOCUMENTS)).draw())
+    habits = weighted(DOCUMENTS)
+    return photograph(_Desk(material, habits).draw(), dim_share=habits.in_dim_light)
 
 
 class _Desk:

@@ -12,18 +12,15 @@ from drawing.arrays import Grey, Quad
 from drawing.dice import any_point, chance, normal, weighted
 from drawing.geometry import CENTRED_SQUARE, UNIT_SQUARE, extent, grown, homography, project, turn
 from drawing.images import adjust, straighten
-from material import Material
+from material import OBJECTS, SINGLE_SHEETS, STACKS, Material
 from scenes import clutter, hands
 from scenes.camera import photograph, shrink
 from scenes.canvas import blank
 from scenes.laying import lay, mask_of
 from scenes.scene import CANVAS_SIZE, Scene
 
-# By the start of their file names. The stacks are few, but the only real ones.
-SINGLE_SHEETS = ("smartdoc/bg1", "smartdoc/bg2", "smartdoc/bg3", "smartdoc/bg4")
-STACKS = ("smartdoc/bg5",)
-OBJECTS = ("books/", "cards/", "notebooks/")
-PHOTO_SETS: dict[tuple[str, ...], float] = {SINGLE_SHEETS: 35, STACKS: 45, OBJECTS: 20}
+# The stacks are few, but they are the hardest, and the only real ones.
+PHOTO_SETS: dict[tuple[str, ...], float] = {SINGLE_SHEETS: 33, STACKS: 52, OBJECTS: 15}
 
 REPRINT_SHARE = 0.6
 PRINT_STROKE = np.ones((9, 9), np.uint8)

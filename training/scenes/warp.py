@@ -29,7 +29,7 @@ class Warp:
         """`bend` is how far a side typically strays from straight, as a share of the sheet."""
         across, down = _place_on_sheet(quad)
         if bend:
-            across, down = _bent(across, down, bend)
+            across, down = _bent(across, down, bend, end_bend=bend * min(1, width / height))
         near = (np.abs(across - 0.5) < SHEET_REACH) & (np.abs(down - 0.5) < SHEET_REACH)
         drawn = cv2.dilate(near.astype(np.uint8), None)[1:-1, 1:-1]
         left, top, columns, rows = cv2.boundingRect(drawn)
@@ -56,11 +56,11 @@ def _place_on_sheet(quad: Quad) -> tuple[Floats, Floats]:
     return places[..., 0], places[..., 1]
 
 
-def _bent(across: Floats, down: Floats, bend: float) -> tuple[Floats, Floats]:
+def _bent(across: Floats, down: Floats, bend: float, end_bend: float) -> tuple[Floats, Floats]:
     left = _stray(down, bend)
     right = choice([left, -left, _stray(down, bend)])
-    top = _stray(across, bend / 2)
-    bottom = choice([top, _stray(across, bend / 2)])
+    top = _stray(across, end_bend)
+    bottom = choice([top, _stray(across, end_bend)])
     return (
         across + left + (right - left) * across.clip(0, 1),
         down + top + (bottom - top) * down.clip(0, 1),
