@@ -1,15 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { yieldToScreen } from '@/async/yieldToScreen';
-import { shrinkToFit } from '@/model/geometry';
 import type { PageRecipe } from '@/model/page';
 
 import { cropPage } from './cropPage';
 import { disposing, disposingAsync } from './disposing';
 import type { EdgeDetector } from './EdgeDetector';
 import { applyFilter } from './filters/applyFilter';
-import { decodeImage, encodeJpeg, resizeImage, sizeOf, type EncodedImage } from './images';
+import { decodeImage, encodeJpeg, type EncodedImage } from './images';
 import { encodeOneBitPng } from './oneBitPng';
+import { shrinkImage } from './shrinkImage';
 import type { SkiaApi } from './skia';
 
 export interface Imaging {
@@ -46,9 +46,9 @@ export function renderPage(
     const evenlyLit = encodeJpeg(even.image, JPEG_QUALITY.page);
     await yieldToScreen();
 
-    const finished = own(applyFilter(skia, even, recipe.filter, PAGE_LONG_SIDE));
+    const finished = applyFilter(skia, even, recipe.filter, PAGE_LONG_SIDE, own);
     const thumbnail = encodeJpeg(
-      own(shrink(skia, finished, THUMBNAIL_LONG_SIDE)),
+      own(shrinkImage(skia, finished, THUMBNAIL_LONG_SIDE)),
       JPEG_QUALITY.thumbnail,
     );
     await yieldToScreen();
@@ -71,7 +71,7 @@ export function renderPreview(
 ): SkImage {
   return disposing((own) => {
     const even = own(edgeDetector.removeShadows(own(cropPage(skia, photo, recipe, longSide))));
-    return shrink(skia, own(applyFilter(skia, even, recipe.filter, PAGE_LONG_SIDE)), longSide);
+    return shrinkImage(skia, applyFilter(skia, even, recipe.filter, PAGE_LONG_SIDE, own), longSide);
   });
 }
 
@@ -80,8 +80,4 @@ function cropPhoto(skia: SkiaApi, photoBytes: Uint8Array, recipe: PageRecipe): S
   return disposing((own) =>
     cropPage(skia, own(decodeImage(skia, photoBytes)), recipe, PAGE_LONG_SIDE),
   );
-}
-
-function shrink(skia: SkiaApi, image: SkImage, longSide: number): SkImage {
-  return resizeImage(skia, image, shrinkToFit(sizeOf(image), longSide));
 }

@@ -29,7 +29,8 @@ float weakest(float3 colour) { return min(colour.r, min(colour.g, colour.b)); }
 
 /**
  * Makes a new image, which the caller disposes of, by running a shader on each of its pixels.
- * On the CPU, Skia skips the unused side of `?:` but not of `if`, so shortcuts are written that way.
+ * On the CPU each operation costs the same, however wide its vector, and Skia skips the unused
+ * side of `?:` but not of `if`. So shortcuts are written `isRare ? longWay() : shortWay`.
  */
 export function runShader(
   skia: SkiaApi,

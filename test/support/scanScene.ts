@@ -47,7 +47,7 @@ export async function scanScene(scene: Scene, filter: Filter = 'original') {
   const skia = await loadSkia();
   return disposing((own) => {
     const even = own(removeShadows(skia, own(photograph(skia, scene))));
-    return inspect(own(applyFilter(skia, even, filter, LONG_SIDE)));
+    return inspect(applyFilter(skia, even, filter, LONG_SIDE, own));
   });
 }
 

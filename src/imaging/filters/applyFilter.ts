@@ -3,7 +3,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { shrinkToFit, type Size } from '@/model/geometry';
 import type { Filter } from '@/model/page';
 
-import { disposing } from '../disposing';
+import { luma, LUMA_WEIGHTS } from '../colour';
+import { disposing, type Own } from '../disposing';
 import { resizeImage, sizeOf } from '../images';
 import { runShader } from '../runShader';
 import type { EvenPage } from '../shadows/removeShadows';
@@ -17,26 +18,37 @@ const ONE_BIT_ENLARGEMENT = 2;
 /** Strokes are sharpened against a copy of this size, which costs far less than a true blur. */
 const BLUR_SCALE = 1 / 3;
 
-/** The finished page, which the caller disposes of. B&W may enlarge it, up to `longSide`. */
+/** What every filter's shader starts from. */
+const INPUTS = `
+uniform shader page;
+uniform shader blurred;
+uniform shader guide;
+uniform float3 paperColour;
+uniform float paperLuma;
+uniform float3 levelWeights;
+
+// Brightness, from 0 for black to 1 for bare paper.
+float level(half4 pixel) { return dot(pixel.rgb, levelWeights); }
+`;
+
+/** The finished page, released by `own` or with `page`. B&W may enlarge it, up to `longSide`. */
 export function applyFilter(
   skia: SkiaApi,
   page: EvenPage,
   filter: Filter,
   longSide: number,
+  own: Own,
 ): SkImage {
   const size = sizeOf(page.image);
   switch (filter) {
     case 'original':
-      return resizeImage(skia, page.image, size);
+      return page.image;
     case 'enhanced':
-      return runFilter(skia, page, ENHANCED, size);
-    case 'bw':
-      return runFilter(
-        skia,
-        page,
-        BLACK_AND_WHITE,
-        shrinkToFit(scale(size, ONE_BIT_ENLARGEMENT), longSide),
-      );
+      return own(runFilter(skia, page, ENHANCED, size));
+    case 'bw': {
+      const enlarged = shrinkToFit(scale(size, ONE_BIT_ENLARGEMENT), longSide);
+      return own(runFilter(skia, page, BLACK_AND_WHITE, enlarged));
+    }
   }
 }
 
@@ -48,6 +60,9 @@ function runFilter(skia: SkiaApi, page: EvenPage, sksl: string, size: Size): SkI
   return disposing((own) => {
     const blurred = own(resizeImage(skia, page.image, scale(sizeOf(page.image), BLUR_SCALE)));
     const images = [page.image, blurred, own(makeGuide(skia, page))];
-    return runShader(skia, { sksl, size, images, uniforms: page.paperColour });
+    const paperLuma = luma(page.paperColour);
+    const levelWeights = LUMA_WEIGHTS.map((weight) => weight / paperLuma);
+    const uniforms = [...page.paperColour, paperLuma, ...levelWeights];
+    return runShader(skia, { sksl: INPUTS + sksl, size, images, uniforms });
   });
 }

@@ -1,10 +1,5 @@
 /** Every pixel black or white: text by a threshold that follows the ink, pictures as halftone dots. */
 export const BLACK_AND_WHITE = `
-uniform shader page;
-uniform shader blurred;
-uniform shader guide;
-uniform float3 paperColour;
-
 // A stroke ends where its depth falls to this share of the darkest ink nearby.
 const float STROKE_EDGE = 0.43;
 // Anything shallower is grain, noise or print from overleaf.
@@ -29,12 +24,12 @@ float dotScreen(float2 at) {
   return 0.5 + (wave.x + wave.y) / 4;
 }
 
-half4 blackOrWhite(float2 at, float depth) {
+half4 blackOrWhite(float2 at) {
   float3 around = guide.eval(at).rgb;
   bool inPicture = around.g > 0.25;
   bool onTint = around.b > 0.25;
-  float blurredDepth = 1 - luma(blurred.eval(at).rgb) / luma(paperColour);
-  float sharp = depth + SHARPENING * (depth - blurredDepth);
+  float blurredDepth = 1 - level(blurred.eval(at));
+  float sharp = (1 + SHARPENING) * (1 - level(page.eval(at))) - SHARPENING * blurredDepth;
 
   bool isMarked = around.r > FAINTEST_INK && blurredDepth > BLURRED_SPECK;
   bool isInk = isMarked && sharp > max(STROKE_EDGE * around.r, onTint ? DEEPEST_TINT : 0);
@@ -43,6 +38,5 @@ half4 blackOrWhite(float2 at, float depth) {
 }
 
 half4 main(float2 at) {
-  float depth = 1 - luma(page.eval(at).rgb) / luma(paperColour);
-  return depth < FAINTEST_INK ? half4(1) : blackOrWhite(at, depth);
+  return level(page.eval(at)) < 1 - FAINTEST_INK ? blackOrWhite(at) : half4(1);
 }`;

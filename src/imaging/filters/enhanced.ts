@@ -1,10 +1,5 @@
 /** White paper, dark crisp ink and vivid colour. */
 export const ENHANCED = `
-uniform shader page;
-uniform shader blurred;
-uniform shader guide;
-uniform float3 paperColour;
-
 // Depths below the paper. Grain, creases and print from overleaf lie above the first.
 const float GRAIN = 0.06;
 const float PALEST_FULL_INK = 0.6;
@@ -26,25 +21,31 @@ float pictureTone(float depth) {
   return mix(clean, smoothstep(0, 1, clean), PICTURE_CONTRAST);
 }
 
-half4 enhance(float2 at, float3 pixel) {
+float3 enhanceColour(float depth, float3 tint, float purity, float inArtwork, float asInk) {
+  // Darkening coloured ink as much as black ink would muddy it.
+  float gentleness = max(inArtwork, 0.8 * smoothstep(1, 2.5, purity));
+  float tone = mix(asInk, pictureTone(depth), gentleness);
+  return saturate(1 - tone + tint * (SATURATION * smoothstep(0.5, 1.5, purity)));
+}
+
+float3 enhance(float2 at) {
+  float4 pixel = page.eval(at);
   float3 around = guide.eval(at).rgb;
   float inArtwork = max(around.g, around.b);
-  float depth = 1 - luma(pixel) / luma(paperColour);
-  float3 tint = (pixel - (1 - depth) * paperColour) / luma(paperColour);
-  float detail = luma(blurred.eval(at).rgb - pixel) / luma(paperColour);
-  depth += SHARPENING * detail * smoothstep(GRAIN, 3 * GRAIN, depth);
+  float here = level(pixel);
+  float3 tint = (pixel.rgb - here * paperColour) / paperLuma;
+  float depth = 1 - here;
+  depth += (level(blurred.eval(at)) - here) * smoothstep(GRAIN, 3 * GRAIN, depth) * SHARPENING;
 
-  // Darkening coloured ink as much as black ink would muddy it.
-  float colourfulness = strongest(tint) - weakest(tint);
-  float stray = COLOUR_NOISE + NEARLY_GREY * max(depth, 0) * (1 - inArtwork);
-  float gentleness = max(inArtwork, 0.8 * smoothstep(stray, 2.5 * stray, colourfulness));
-  float tone = mix(inkTone(depth, around.r), pictureTone(depth), gentleness);
-
-  tint *= SATURATION * smoothstep(stray / 2, 1.5 * stray, colourfulness);
-  return half4(saturate(1 - tone + tint), 1);
+  // The tint, as a multiple of what the camera may have added.
+  float stray = max(depth, 0) * (1 - inArtwork) * NEARLY_GREY + COLOUR_NOISE;
+  float purity = (strongest(tint) - weakest(tint)) / stray;
+  float asInk = inkTone(depth, around.r);
+  return purity > 0.5 || inArtwork > 0
+    ? enhanceColour(depth, tint, purity, inArtwork, asInk)
+    : float3(1 - asInk);
 }
 
 half4 main(float2 at) {
-  float3 pixel = page.eval(at).rgb;
-  return distance(pixel, paperColour) < GRAIN ? half4(1) : enhance(at, pixel);
+  return distance(page.eval(at).rgb, paperColour) > GRAIN ? half4(enhance(at), 1) : half4(1);
 }`;

@@ -1,12 +1,11 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { shrinkToFit } from '@/model/geometry';
-
 import { disposing } from '../disposing';
-import { resizeImage, sizeOf } from '../images';
+import { sizeOf } from '../images';
 import { pool, spread } from '../morphology';
 import { runShader } from '../runShader';
 import type { EvenPage } from '../shadows/removeShadows';
+import { shrinkImage } from '../shrinkImage';
 import type { SkiaApi } from '../skia';
 
 /** Small enough to average noise away, large enough to keep the strokes of small print. */
@@ -29,7 +28,7 @@ half4 main(float2 at) {
  */
 export function makeGuide(skia: SkiaApi, { image, artworkMask, paperColour }: EvenPage): SkImage {
   return disposing((own) => {
-    const page = own(resizeImage(skia, image, shrinkToFit(sizeOf(image), INK_LONG_SIDE)));
+    const page = own(shrinkImage(skia, image, INK_LONG_SIDE));
     const quarter = own(pool(skia, own(pool(skia, page, 'darkest')), 'darkest'));
     const eighth = own(pool(skia, quarter, 'darkest'));
     const darkest = own(spread(skia, eighth, 'darkest', 1));

@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { Colour } from '../colour';
 import { disposing } from '../disposing';
 import { sizeOf } from '../images';
 import { halfSizeOf } from '../morphology';
@@ -16,6 +17,22 @@ export function estimateLight(skia: SkiaApi, paper: SkImage, detailed: SkImage):
     const close = own(pullOntoBarePaper(skia, rough, paper, detailed));
     return dropFaintDetail(skia, close, DETAIL_LEVELS);
   });
+}
+
+const IN_ONE_HUE = `
+uniform shader light;
+uniform float3 hue;
+
+half4 main(float2 at) {
+  return half4(saturate(hue * luma(light.eval(at).rgb) / luma(hue)), 1);
+}`;
+
+/**
+ * A card's changes of hue are print, so only its brightness is to be evened out. The caller
+ * disposes of the image.
+ */
+export function inOneHue(skia: SkiaApi, light: SkImage, hue: Colour): SkImage {
+  return runShader(skia, { sksl: IN_ONE_HUE, size: sizeOf(light), images: [light], uniforms: hue });
 }
 
 const AVERAGE_KNOWN = `
@@ -90,9 +107,7 @@ float4 miss(float2 at) {
 }
 
 half4 main(float2 at) {
-  float2 corner = float2(0.25, -0.25);
-  float4 sum = miss(at - 0.25) + miss(at + 0.25) + miss(at - corner) + miss(at + corner);
-  return half4(sum / 4) * paper.eval(at).a;
+  return half4((miss(at - 0.25) + miss(at + 0.25)) / 2) * paper.eval(at).a;
 }`;
 
 /** Each pixel of the result covers four cells each way, and averages eight. */
@@ -161,12 +176,21 @@ uniform shader coarse;
 // Shares of the brightness.
 const float FAINT = 0.015;
 const float STRONG = 0.045;
+// How much a slope in the broad light counts as detail. Without it, a shadow leaves a faint ghost.
+const float SLOPE_WEIGHT = 0.2;
+// The page is divided by the result.
+const float DIMMEST = 0.01;
+
+float slope(float2 at, float2 way) {
+  return luma(coarse.eval(at + way).rgb - coarse.eval(at - way).rgb);
+}
 
 half4 main(float2 at) {
   float3 fine = light.eval(at).rgb;
   float3 broad = coarse.eval(at).rgb;
-  float detail = abs(luma(fine - broad)) / max(luma(broad), 0.01);
-  return half4(mix(broad, fine, smoothstep(FAINT, STRONG, detail)), 1);
+  float steepness = length(float2(slope(at, float2(2, 0)), slope(at, float2(0, 2))));
+  float detail = (abs(luma(fine - broad)) + SLOPE_WEIGHT * steepness) / max(luma(broad), DIMMEST);
+  return half4(max(mix(broad, fine, smoothstep(FAINT, STRONG, detail)), DIMMEST), 1);
 }`;
 
 /** Light is smooth except at a shadow's edge. Fainter detail is the page's own, such as a watermark. */

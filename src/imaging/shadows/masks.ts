@@ -1,11 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { shrinkToFit } from '@/model/geometry';
-
 import { disposing } from '../disposing';
-import { imageFromRgba, resizeImage, sizeOf } from '../images';
+import { imageFromRgba, sizeOf } from '../images';
 import { pool, spread } from '../morphology';
 import { runShader } from '../runShader';
+import { shrinkImage } from '../shrinkImage';
 import type { SkiaApi } from '../skia';
 import type { Paper } from './findPaper';
 import type { Survey } from './survey';
@@ -53,7 +52,7 @@ export function cutOutPaper(
   return disposing((own) => {
     const size = sizeOf(ground);
     const paper = own(imageFromRgba(skia, rgba, size));
-    const surroundings = own(resizeImage(skia, ground, shrinkToFit(size, SURROUNDINGS_LONG_SIDE)));
+    const surroundings = own(shrinkImage(skia, ground, SURROUNDINGS_LONG_SIDE));
     return runShader(skia, {
       sksl: HIDE_HIGHLIGHTER,
       size,

@@ -1,5 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { clamp } from '@/rules/numbers';
+
 import { colourAt, colourFrom, luma, type Colour } from '../colour';
 import { disposing } from '../disposing';
 import { readRgba, resizeImage, sizeOf } from '../images';
@@ -7,7 +9,7 @@ import { pool } from '../morphology';
 import { runShader } from '../runShader';
 import type { SkiaApi } from '../skia';
 import { TILE_SIDE } from './shrinkPage';
-import { clamp, mean, quantile } from './statistics';
+import { mean, quantile } from './statistics';
 
 /** Depth is how far below its paper a mark lies: 0 is bare paper and 1 is black. */
 export interface Tone {
@@ -34,7 +36,7 @@ const FAINTEST_INK = 0.2;
 const ALL_PAPER = 0.98;
 
 /** A camera's tone curve deepens ink in shadow by about this much. */
-const USUAL_DEEPENING = 0.3;
+const USUAL_DEEPENING = 0.2;
 /** The page's own ink outweighs that once its shade has more variance than this. */
 const TELLING_VARIANCE = 0.008;
 
@@ -43,7 +45,7 @@ uniform shader darkest;
 uniform shader light;
 
 half4 main(float2 at) {
-  return half4(saturate(darkest.eval(at).rgb / max(light.eval(at).rgb, 0.01)), 1);
+  return half4(saturate(darkest.eval(at).rgb / light.eval(at).rgb), 1);
 }`;
 
 interface Cells {

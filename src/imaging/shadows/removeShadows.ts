@@ -4,7 +4,7 @@ import type { Colour } from '../colour';
 import { disposing } from '../disposing';
 import { paintImage, resizeImage, sizeOf } from '../images';
 import type { SkiaApi } from '../skia';
-import { estimateLight } from './estimateLight';
+import { estimateLight, inOneHue } from './estimateLight';
 import { findPaper } from './findPaper';
 import { cutOutPaper, markArtwork } from './masks';
 import { measureTone } from './measureTone';
@@ -35,7 +35,8 @@ export function removeShadows(skia: SkiaApi, page: SkImage): EvenPage {
     const tone = measureTone(skia, { darkest: small.darkest, light, paper });
     const isCard = looksLikeCard(sizeOf(page), tone.artworkShare);
     const paperColour = truePaperColour(tone.litPaper, isCard);
-    const image = relight(skia, page, { light, tone, paperColour, isCard });
+    const divisor = isCard ? own(inOneHue(skia, light, tone.litPaper)) : light;
+    const image = relight(skia, page, { light: divisor, tone, paperColour });
     return evenPage(image, paperColour, markArtwork(skia, { paper, ground: small.ground, light }));
   });
 }

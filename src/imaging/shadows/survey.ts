@@ -44,7 +44,12 @@ float whiteness(float3 colour, float3 usual) {
 
 // A change of hue alone counts for less, because JPEG smears the hue of ink over the paper.
 float contrast(float3 one, float3 other) {
-  return (2 * luma(abs(one - other)) + strongest(abs(one - other))) / 3;
+  float3 change = abs(one - other);
+  return (2 * luma(change) + strongest(change)) / 3;
+}
+
+bool isCrisp(float2 at, float2 way, float change) {
+  return change > CRISP * contrast(ground.eval(at - 3 * way).rgb, ground.eval(at + 3 * way).rgb);
 }
 
 // Whether the ground is steep this way, then the flag for a fall, for a rise or 0.
@@ -53,11 +58,10 @@ float2 slope(float2 at, float2 way, float fall, float rise) {
   float3 after = ground.eval(at + way).rgb;
   float brightness = strongest(max(before, after));
   float change = contrast(before, after);
-  float wideChange = contrast(ground.eval(at - 3 * way).rgb, ground.eval(at + 3 * way).rgb);
 
-  bool isStep = change > FAINTEST_STEP * brightness + NOISE && change > CRISP * wideChange;
+  bool isStep = change > FAINTEST_STEP * brightness + NOISE ? isCrisp(at, way, change) : false;
   float flag = dot(after - before, float3(1)) < 0 ? fall : rise;
-  return float2(change > STEEP * brightness + NOISE ? 1 : 0, isStep ? flag : 0);
+  return float2(change > STEEP * brightness + NOISE, isStep ? flag : 0);
 }
 
 half4 main(float2 at) {
