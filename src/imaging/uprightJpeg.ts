@@ -4,8 +4,8 @@ import { disposing } from './disposing';
 import { decodeImage, drawStretched, encodeJpeg, sizeOf, type EncodedImage } from './images';
 import type { SkiaApi } from './skia';
 
-/** From 0 to 100. High, since every filter starts again from the kept photo. */
-export const PHOTO_QUALITY = 92;
+/** From 0 to 100. High, since brightening a shadow magnifies whatever the kept photo lost. */
+export const PHOTO_QUALITY = 95;
 
 /** Puts an image on white, no longer than `longSide`. Skia applies EXIF orientation as it decodes. */
 export function makeUprightJpeg(skia: SkiaApi, file: Uint8Array, longSide: number): EncodedImage {
