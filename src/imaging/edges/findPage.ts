@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { FULL_FRAME, type Corners, type Point } from '@/model/geometry';
 import { isConvex, mapCorners } from '@/rules/geometry/corners';
-import { isInFrame } from '@/rules/geometry/points';
+import { clampToPhoto, isInFrame } from '@/rules/geometry/points';
 import type { ModelRunner } from '@/services/ModelRunner';
 import type { GreyImage } from '../GreyImage';
 import { sizeOf } from '../images';
@@ -30,9 +30,8 @@ export async function findPageInFrame(
 }
 
 function withoutNegligibleOverhang(corner: Point): Point {
-  const clamp = (value: number) => Math.min(1, Math.max(0, value));
   const isNegligible = isInFrame(corner, -OVERHANG.negligible);
-  return isNegligible ? { x: clamp(corner.x), y: clamp(corner.y) } : corner;
+  return isNegligible ? clampToPhoto(corner) : corner;
 }
 
 function chooseCrop(skia: SkiaApi, photo: SkImage, guess: PageGuess): Corners | null {

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { FULL_FRAME, type Corners } from '@/model/geometry';
-import { areaOf, mapCorners, startingAt } from '@/rules/geometry/corners';
+import { areaOf, mapCorners, rectangle, startingAt } from '@/rules/geometry/corners';
 import { homographyOnto, project } from '@/rules/geometry/perspective';
 import type { ModelRunner } from '@/services/ModelRunner';
 import type { SkiaApi } from '../skia';
@@ -16,7 +16,7 @@ const MARGIN = 0.2;
 /** If a closer look changes the page's area by more than this share, it was badly framed. */
 const SETTLED = 0.1;
 /** Where to look for a page that was too small to notice: people aim at the middle. */
-const MIDDLE = mapCorners(FULL_FRAME, ({ x, y }) => ({ x: 0.3 + 0.4 * x, y: 0.3 + 0.4 * y }));
+const MIDDLE = rectangle(0.3, 0.3, 0.7, 0.7);
 
 function boxAround(corners: Corners): Corners {
   const span = (values: number[]) => {
@@ -26,12 +26,7 @@ function boxAround(corners: Corners): Corners {
   };
   const [left, right] = span(corners.map(({ x }) => x));
   const [top, bottom] = span(corners.map(({ y }) => y));
-  return [
-    { x: left, y: top },
-    { x: right, y: top },
-    { x: right, y: bottom },
-    { x: left, y: bottom },
-  ];
+  return rectangle(left, top, right, bottom);
 }
 
 /** Shows the model the whole photo, then the page in it: four runs, or six if they disagree. */
