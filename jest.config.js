@@ -1,16 +1,20 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+// A global is slow to reach from Jest's sandbox, and the pixel loops reach for this one.
+const sandboxInjectedGlobals = ['Math'];
 const esModules = '@litertjs|image-dimensions';
 
 module.exports = {
   // Tests run real text recognition and real Skia on the CPU.
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'logic',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       moduleNameMapper,
+      sandboxInjectedGlobals,
       transformIgnorePatterns: [`/node_modules/(?!${esModules}|expo/virtual)`],
     },
     { displayName: 'preview', testMatch: ['<rootDir>/test/preview/*.preview.ts'] },
@@ -24,6 +28,7 @@ module.exports = {
       setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/support/screens/setUpScreens.ts'],
       moduleNameMapper,
+      sandboxInjectedGlobals,
       transformIgnorePatterns: [
         `/node_modules/(?!${esModules}|@shopify|@?react-native|@?expo|standard-navigation)`,
         ...transformIgnorePatterns.slice(1),
