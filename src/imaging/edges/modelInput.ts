@@ -2,6 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { Corners } from '@/model/geometry';
 
+import { LUMA_WEIGHTS } from '../colour';
 import { disposing } from '../disposing';
 import type { GreyImage } from '../GreyImage';
 import { readRgba } from '../images';
@@ -13,9 +14,6 @@ import { INPUT_SIDE } from './pageMaps';
 export type ModelInput = Float32Array<ArrayBuffer>;
 
 const WHITE = 255;
-/** Rec. 601, as in a camera's own grey plane and in training. */
-const LUMA = { red: 0.299 / WHITE, green: 0.587 / WHITE, blue: 0.114 / WHITE };
-
 const INPUT_SIZE = { width: INPUT_SIDE, height: INPUT_SIDE };
 
 /** For each input pixel, the frame's pixel that lies `within` of the way across it. */
@@ -46,7 +44,8 @@ export function inputFromFrame({ pixels, width, height }: GreyImage): ModelInput
 export function inputFromPhoto(skia: SkiaApi, photo: SkImage, view: Corners): ModelInput {
   const warp = { corners: view, size: INPUT_SIZE, mipmaps: MipmapMode.Linear };
   const rgba = disposing((own) => readRgba(own(warpImage(skia, photo, warp))));
-  const { red, green, blue } = LUMA;
+  // The same weights as in a camera's own grey plane, and in training.
+  const [red, green, blue] = LUMA_WEIGHTS.map((weight) => weight / WHITE);
   const input = new Float32Array(INPUT_SIDE * INPUT_SIDE);
   for (let index = 0, byte = 0; index < input.length; index++, byte += 4) {
     input[index] = rgba[byte] * red + rgba[byte + 1] * green + rgba[byte + 2] * blue;
