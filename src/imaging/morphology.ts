@@ -9,18 +9,14 @@ import { FilterMode, type SkiaApi } from './skia';
 
 type Extreme = 'darkest' | 'brightest';
 
-/** Whole pixels are compared, because a choice for each channel would invent colours. */
-const EXTREMES = `
-half4 darkest(half4 a, half4 b) { return luma(a.rgb - b.rgb) < 0 ? a : b; }
-half4 brightest(half4 a, half4 b) { return luma(a.rgb - b.rgb) > 0 ? a : b; }
-`;
+const SKSL_FUNCTION = { darkest: 'min', brightest: 'max' };
 
 /** The samples are written out one by one, because a loop is slow on the CPU. */
 function extremeShader(extreme: Extreme, offsets: Point[]): string {
   const winner = offsets
     .map(({ x, y }) => `image.eval(at + float2(${x}, ${y}))`)
-    .reduce((soFar, sample) => `${extreme}(${soFar}, ${sample})`);
-  return `${EXTREMES}
+    .reduce((soFar, sample) => `${SKSL_FUNCTION[extreme]}(${soFar}, ${sample})`);
+  return `
     uniform shader image;
     half4 main(float2 at) { return ${winner}; }`;
 }
@@ -29,7 +25,7 @@ export function halfSizeOf(image: SkImage): Size {
   return { width: Math.ceil(image.width() / 2), height: Math.ceil(image.height() / 2) };
 }
 
-/** Halves an image, keeping the extreme of every four pixels. */
+/** Halves an image, keeping each channel's extreme of every four pixels. */
 export function pool(skia: SkiaApi, image: SkImage, extreme: Extreme): SkImage {
   const quarters = [-0.25, 0.25].flatMap((y) => [-0.25, 0.25].map((x) => ({ x, y })));
   return runShader(skia, {

@@ -5,11 +5,12 @@ import type { Region } from './regions';
 /** How far a region's hue may be from the main paper's, as a share of that paper's brightness. */
 const TINT = { ofShadow: 0.28, ofSameLight: 0.12 };
 /** Shares of the page. */
-const AREA = { sizeable: 0.01, large: 0.08 };
+const AREA = { scrap: 0.002, sizeable: 0.01, large: 0.08 };
 const INKED_BY_TEXT = 0.05;
 /** A region lies beside paper if this share of the ways out of it lead to paper. */
 const BESIDE_PAPER = 0.2;
 const SAME_BRIGHTNESS = 0.1;
+const VERY_DARK = 0.25;
 
 /** The largest and brightest region is taken for paper, and all others are judged against it. */
 export function mainRegion(regions: Region[]): Region {
@@ -31,6 +32,9 @@ export function findPaperRegions(
     if (!region.reachesBorder && !holdsText) return false;
 
     const { brightness, tint } = compare(region.colour, main.colour);
+    // A shadow that deep is broad, so such a scrap is part of a picture.
+    if (area < AREA.scrap && brightness < VERY_DARK) return false;
+
     const toPaper = waysOut.filter(({ to }) => paper.has(to));
     const isBesidePaper =
       toPaper.length > BESIDE_PAPER * waysOut.filter(({ to }) => to !== region).length;

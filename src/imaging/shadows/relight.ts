@@ -9,7 +9,7 @@ import { drawInkCurves, HIGHEST_LEVEL } from './inkCurves';
 import type { Tone } from './measureTone';
 
 /** How much of bare paper's grain is kept. */
-const GRAIN_KEPT = 0.8;
+const GRAIN_KEPT = 0.85;
 
 const RELIGHT = `
 uniform shader page;
@@ -18,21 +18,25 @@ uniform shader inkCurves;
 uniform float2 curvesScale;
 uniform float4 paperColour;
 uniform float4 grainGain;
+uniform float3 paperHue;
+uniform float3 deepening;
 uniform float litLuma;
 
 // Bare paper varies by this share of its brightness, over its three channels together.
 const float GRAIN = 0.05;
 // Tints this weak are noise, which brightening magnifies.
-const float SHADED_TINT_NOISE = 0.1;
+const float SHADED_TINT_NOISE = 0.11;
 const float LIT_TINT_NOISE = 0.008;
 
 float4 relightMark(float3 share, float brightness) {
   float level = luma(share);
-  float3 tint = share - level;
-  float power = dot(tint, tint);
-  float noise = mix(SHADED_TINT_NOISE, LIT_TINT_NOISE, min(brightness / litLuma, 1));
-  return inkCurves.eval(float2(level, brightness) * curvesScale) +
-    float4(tint * paperColour.rgb * (power / (noise * noise + power)), 0);
+  float shade = max(1 - brightness / litLuma, 0);
+  float3 relit = inkCurves.eval(float2(level, brightness) * curvesScale).rgb +
+    (share - level) * paperColour.rgb / max(shade * deepening + 1, 1);
+
+  float3 tint = relit - luma(relit) * paperHue;
+  float noise = mix(LIT_TINT_NOISE, SHADED_TINT_NOISE, shade);
+  return float4(relit - tint / (dot(tint, tint) / (noise * noise) + 1), 1);
 }
 
 half4 main(float2 at) {
@@ -57,13 +61,14 @@ export function relight(
   { light, tone, paperColour }: Lighting,
 ): SkImage {
   const size = sizeOf(page);
-  const litLuma = luma(tone.litPaper);
-  const grainGain = paperColour.map((channel) => (GRAIN_KEPT * channel) / litLuma);
+  const grainGain = (GRAIN_KEPT * luma(paperColour)) / luma(tone.litPaper);
   const uniforms = [
     [size.width / HIGHEST_LEVEL, size.height],
     [...paperColour, 1],
-    [...grainGain, 0],
-    litLuma,
+    [grainGain, grainGain, grainGain, 0],
+    paperColour.map((channel) => channel / luma(paperColour)),
+    tone.deepening,
+    luma(tone.litPaper),
   ].flat();
   return disposing((own) => {
     const images = [page, light, own(drawInkCurves(skia, tone, paperColour))];

@@ -47,6 +47,14 @@ test('a black band from edge to edge is not taken for a shadow', async () => {
   expect(await errorIn(band, [text(), patch(band, grey(0.15))])).toBeLessThan(6);
 });
 
+test('a small dark picture at the edge is not taken for a shadow, however soft', async () => {
+  const picture = shadow({ x: 0.4, y: 0.94, w: 0.1, h: 1 }, grey(0.15));
+
+  const page = await scanScene({ layers: [text(), picture] });
+
+  expect(page.level({ x: 0.44, y: 0.98, w: 0.02, h: 0.015 })).toBeLessThan(50);
+});
+
 test('the pale shading of a table row is kept', async () => {
   const row = { x: 0.08, y: 0.2, w: 0.84, h: 0.1 };
 

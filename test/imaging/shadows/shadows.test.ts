@@ -12,6 +12,14 @@ test('a hard shadow across the page leaves no halo at its edge', async () => {
   expect(page.darkest(BLANK)).toBeGreaterThan(235);
 });
 
+test('paper beside a shadow comes out no brighter than paper within it', async () => {
+  const page = await scanScene({ layers: [text(), shadow(RIGHT_HALF, grey(0.6))] });
+
+  const beside = page.level({ ...BLANK, x: 0.3, w: 0.2 });
+  const within = page.level({ ...BLANK, x: 0.6, w: 0.2 });
+  expect(Math.abs(beside - within)).toBeLessThan(1.5);
+});
+
 test('light that fades across the page is evened out', async () => {
   const page = await scanScene({ layers: [text(), shadow(RIGHT_HALF, grey(0.4), 1)] });
 
