@@ -1,5 +1,6 @@
 import { Redirect, useFocusEffect } from 'expo-router';
 import { useState } from 'react';
+
 import { requireRoom } from '@/capture/draft/scanLimits';
 import { CameraUnavailable } from '@/components/camera/CameraUnavailable';
 import { LiveCamera } from '@/components/camera/LiveCamera';

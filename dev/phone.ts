@@ -1,7 +1,6 @@
-import { Directory, Paths } from 'expo-file-system';
-
 import { createPhoneFiles } from '@/services/phone/files';
 import { createPhoneServices } from '@/services/phone/phoneServices';
+import { Directory, Paths } from 'expo-file-system';
 
 import { withFakes, type DevServices } from './controls/devServices';
 

@@ -1,19 +1,18 @@
+import { createEdgeDetector } from '@/imaging/EdgeDetector';
+import { phoneLifecycle } from '@/services/phone/lifecycle';
 import { loadLiteRt } from '@litertjs/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Skia } from '@shopify/react-native-skia';
 
-import { createEdgeDetector } from '@/imaging/EdgeDetector';
-import { phoneLifecycle } from '@/services/phone/lifecycle';
-
-import { withFakes, type DevServices } from '../controls/devServices';
-import { compileModel } from '../shared/liteRtModel';
-import { makeSkiaFonts } from '../shared/skiaFonts';
 import { browserCamera } from './camera';
 import { fetchBytes, openBrowserFiles } from './files';
 import { browserOcr } from './ocr';
 import { browserPhotos } from './photos';
 import { browserSharing } from './sharing';
 import { openBrowserSqlite } from './sqlite';
+import { withFakes, type DevServices } from '../controls/devServices';
+import { compileModel } from '../shared/liteRtModel';
+import { makeSkiaFonts } from '../shared/skiaFonts';
 
 /** The addresses here are links in dev/public, so the preview needs no network. */
 export async function createBrowserServices(): Promise<DevServices> {

@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
-
 import { shrinkToFit } from '@/model/geometry';
 import type { Camera, ViewfinderProps } from '@/services/Camera';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import { liveFrameFromRgba } from '../shared/liveFrame';
 

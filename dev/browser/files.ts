@@ -1,6 +1,5 @@
-import { createStore, del, entries, set } from 'idb-keyval';
-
 import type { Files } from '@/services/Files';
+import { createStore, del, entries, set } from 'idb-keyval';
 
 export async function fetchBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   const response = await fetch(uri);

@@ -1,7 +1,7 @@
 import type { OcrEngine } from '@/services/OcrEngine';
 
-import { createTesseractOcr } from '../shared/tesseractOcr';
 import { fetchBytes } from './files';
+import { createTesseractOcr } from '../shared/tesseractOcr';
 
 /** The addresses are links in dev/public. */
 export const browserOcr: OcrEngine = createTesseractOcr({

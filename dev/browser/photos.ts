@@ -1,8 +1,7 @@
-import { imageDimensionsFromData } from 'image-dimensions';
-
 import { PHOTO_QUALITY } from '@/imaging/uprightJpeg';
 import { shrinkToFit } from '@/model/geometry';
 import type { PhotoFile, Photos, PickedPhoto } from '@/services/Photos';
+import { imageDimensionsFromData } from 'image-dimensions';
 
 import { fetchBytes } from './files';
 

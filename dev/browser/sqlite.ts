@@ -1,7 +1,6 @@
+import type { SqlConnection, SqlValue } from '@/services/SqlConnection';
 import type initSqlite from '@sqlite.org/sqlite-wasm';
 import { get, set } from 'idb-keyval';
-
-import type { SqlConnection, SqlValue } from '@/services/SqlConnection';
 
 declare const sqlite3InitModule: typeof initSqlite;
 

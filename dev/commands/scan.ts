@@ -2,17 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
 import { writePdf, type PdfPage } from '@/pdf/writePdf';
 import { countOf } from '@/rules/plural';
+
+import { parseScanOptions, type ScanOptions } from './scanOptions';
+import { maskPage, scanPhoto, type ScanServices } from './scanPhoto';
+import { listEarlierResults, RESULTS } from './scanResults';
 import { loadEdgeModel } from '../node/edgeModel';
 import { createNodeFiles } from '../node/files';
 import { createNodeOcr } from '../node/ocr';
 import { createNodePhotos } from '../node/photos';
 import { loadSkia } from '../node/skia';
-import { parseScanOptions, type ScanOptions } from './scanOptions';
-import { maskPage, scanPhoto, type ScanServices } from './scanPhoto';
-import { listEarlierResults, RESULTS } from './scanResults';
 
 async function scan(services: ScanServices, options: ScanOptions): Promise<void> {
   for (const file of listEarlierResults(options.out)) await rm(file, { force: true });

@@ -1,8 +1,10 @@
 import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+
 import { LANGUAGES } from '@/model/language';
 import { FILTERS } from '@/model/page';
+
 import { listEarlierResults } from './scanResults';
 
 const USAGE = `Usage: npm run scan -- --out DIR [--filter bw|enhanced|original] [--languages en,de]

@@ -11,8 +11,9 @@ import { readText, wordsAsThePageLies } from '@/processing/reading/readText';
 import { findMaskRegions } from '@/rules/masks/findMaskRegions';
 import type { PhotoFile } from '@/services/Photos';
 import type { Services } from '@/services/Services';
-import { describePhoto } from '../node/photos';
+
 import type { ScanOptions } from './scanOptions';
+import { describePhoto } from '../node/photos';
 
 export type ScanServices = Pick<
   Services,

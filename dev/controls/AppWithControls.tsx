@@ -1,9 +1,8 @@
-import { useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-
 import { App } from '@/App';
 import { Button, Icon, Text } from '@/components/ui';
 import { lightColours, radius, space } from '@/theme';
+import { useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { BillingControls } from './BillingControls';
 import { ClockControls } from './ClockControls';

@@ -1,7 +1,7 @@
 import type { PurchaseOutcome } from '@/services/Billing';
 
-import type { FakeBilling } from '../../test/fakes/billing';
 import { Choice } from './Choice';
+import type { FakeBilling } from '../../test/fakes/billing';
 
 export function BillingControls({ billing }: { billing: FakeBilling }) {
   return (

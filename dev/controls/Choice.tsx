@@ -1,8 +1,7 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
 import { Chip, SectionTitle } from '@/components/ui';
 import { space } from '@/theme';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 interface ChoiceProps<Value> {
   title: string;

@@ -1,7 +1,7 @@
 import { Button, Text } from '@/components/ui';
 
-import type { CloudBehaviour, FakeCloud } from '../cloud/fakeCloud';
 import { Choice } from './Choice';
+import type { CloudBehaviour, FakeCloud } from '../cloud/fakeCloud';
 
 export function CloudControls({ cloud }: { cloud: FakeCloud }) {
   const { behaviour } = cloud;

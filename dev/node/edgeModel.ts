@@ -2,9 +2,8 @@ import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { compileFunction } from 'node:vm';
 
-import { loadLiteRt } from '@litertjs/core';
-
 import type { ModelRunner } from '@/services/ModelRunner';
+import { loadLiteRt } from '@litertjs/core';
 
 import { compileModel } from '../shared/liteRtModel';
 

@@ -3,12 +3,11 @@ import { readFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { imageDimensionsFromData } from 'image-dimensions';
-
 import type { SkiaApi } from '@/imaging/skia';
 import { makeUprightJpeg } from '@/imaging/uprightJpeg';
 import type { Files } from '@/services/Files';
 import type { Photos, PickedPhoto } from '@/services/Photos';
+import { imageDimensionsFromData } from 'image-dimensions';
 
 import { readUri } from './files';
 

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import type { SkiaApi } from '@/imaging/skia';
 import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import loadCanvasKit from 'canvaskit-wasm/full';
-
-import type { SkiaApi } from '@/imaging/skia';
 
 import { makeSkiaFonts } from '../shared/skiaFonts';
 

@@ -1,6 +1,5 @@
-import { Database } from 'node-sqlite3-wasm';
-
 import type { SqlConnection, SqlValue } from '@/services/SqlConnection';
+import { Database } from 'node-sqlite3-wasm';
 
 export interface NodeSqlConnection extends SqlConnection {
   close(): void;

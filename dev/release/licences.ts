@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import project from '../../package.json';
 import { PROJECT_ROOT } from './bundles';
+import project from '../../package.json';
 
 interface Licence {
   name: string;

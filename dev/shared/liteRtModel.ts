@@ -1,6 +1,5 @@
-import { loadAndCompile, Tensor } from '@litertjs/core';
-
 import type { ModelRunner } from '@/services/ModelRunner';
+import { loadAndCompile, Tensor } from '@litertjs/core';
 
 /** Runs the phone's own .tflite file. LiteRT's runtime must have been loaded first. */
 export async function compileModel(modelFile: Uint8Array): Promise<ModelRunner> {

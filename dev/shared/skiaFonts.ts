@@ -1,6 +1,5 @@
-import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
-
 import type { SkiaApi } from '@/imaging/skia';
+import type { SkTypefaceFontProvider } from '@shopify/react-native-skia';
 
 /** CanvasKit cannot reach the system's fonts, so it is given one to stand in for them. */
 export function makeSkiaFonts(skia: SkiaApi, fontFile: Uint8Array): SkTypefaceFontProvider {

@@ -1,3 +1,8 @@
+import type { Size } from '@/model/geometry';
+import { LANGUAGES, type Language } from '@/model/language';
+import { wordsOfLines, type RecognisedLine } from '@/services/ocr/recognisedLines';
+import { TESSERACT_CODES, tesseractVariables } from '@/services/ocr/tesseract';
+import type { OcrEngine } from '@/services/OcrEngine';
 import { imageDimensionsFromData } from 'image-dimensions';
 import {
   createWorker,
@@ -7,12 +12,6 @@ import {
   type Worker,
   type WorkerOptions,
 } from 'tesseract.js';
-
-import type { Size } from '@/model/geometry';
-import { LANGUAGES, type Language } from '@/model/language';
-import { wordsOfLines, type RecognisedLine } from '@/services/ocr/recognisedLines';
-import { TESSERACT_CODES, tesseractVariables } from '@/services/ocr/tesseract';
-import type { OcrEngine } from '@/services/OcrEngine';
 
 export interface TesseractOcr extends OcrEngine {
   /** Ends the worker, which would otherwise keep Node running. */

@@ -1,4 +1,5 @@
 import type { AnnotatedPage, Annotation } from '@/model/annotation';
+
 import type { Reader, Transaction } from './Database';
 import { editDocument, getDocument } from './documents';
 import { listPages } from './pages';

@@ -1,5 +1,6 @@
 import type { ScanDocument } from '@/model/document';
 import { foldText } from '@/rules/text/foldText';
+
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
 import { execute, listOf, sql } from './sql';

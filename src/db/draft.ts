@@ -1,5 +1,6 @@
 import { draftSchema, type Draft } from '@/model/draft';
 import { parseJson } from '@/rules/parseJson';
+
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
 

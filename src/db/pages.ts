@@ -1,4 +1,5 @@
 import type { Page } from '@/model/page';
+
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
 import { indexPage } from './searchIndex';

@@ -1,5 +1,6 @@
 import type { Page } from '@/model/page';
 import { foldText } from '@/rules/text/foldText';
+
 import type { Transaction } from './Database';
 
 /** Brings the index up to date with a page. It is left alone if the text has not changed. */

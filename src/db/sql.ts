@@ -1,4 +1,5 @@
 import type { SqlValue } from '@/services/SqlConnection';
+
 import type { Reader, Transaction } from './Database';
 
 /** A piece of a query, together with the values for its placeholders. */

@@ -1,5 +1,6 @@
 import type { Tag } from '@/model/tag';
 import { foldText } from '@/rules/text/foldText';
+
 import type { Reader, Transaction } from './Database';
 import { putRow } from './putRow';
 import { listOf, select, sql } from './sql';

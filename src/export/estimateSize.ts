@@ -1,6 +1,7 @@
 import type { AnnotatedPage } from '@/model/annotation';
 import { imageFormatOf } from '@/model/paths';
 import type { Services } from '@/services/Services';
+
 import { SMALL_PAGE_BYTES } from './compressImage';
 import { areAllBlack } from './flattenPage';
 

@@ -8,6 +8,7 @@ import { applyMasking, type Masking } from '@/rules/masks/masking';
 import { parsePageRange } from '@/rules/pageRange';
 import { ProRequiredError, type Plan } from '@/rules/plans';
 import type { Services } from '@/services/Services';
+
 import { compressImage } from './compressImage';
 import { storeExport } from './exportFiles';
 import { flattenPage } from './flattenPage';

@@ -1,5 +1,6 @@
 import type { PageStage } from '@/model/page';
 import { hasChangedUnderMasks, type Masking } from '@/rules/masks/masking';
+
 import type { SharedPage } from './shareable';
 
 export interface Obstacle {

@@ -1,8 +1,10 @@
 import type { SkColor, SkImage } from '@shopify/react-native-skia';
+
 import { FULL_FRAME, shrinkToFit, type Corners, type Size } from '@/model/geometry';
 import type { PageRecipe } from '@/model/page';
 import { areaOf, inPixels, isConvex, startingAt } from '@/rules/geometry/corners';
 import { isInFrame } from '@/rules/geometry/points';
+
 import { disposing } from './disposing';
 import { BYTES_PER_PIXEL, readRgba, sizeOf } from './images';
 import { MipmapMode, type SkiaApi } from './skia';

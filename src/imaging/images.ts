@@ -1,5 +1,7 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
 import type { Size } from '@/model/geometry';
+
 import { disposing, type Own } from './disposing';
 import { AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, type SkiaApi } from './skia';
 

@@ -1,4 +1,5 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import type { GreyImage } from './GreyImage';
 import { BYTES_PER_PIXEL, readRgba, sizeOf } from './images';
 

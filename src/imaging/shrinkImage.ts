@@ -1,5 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import { shrinkToFit } from '@/model/geometry';
+
 import { resizeImage, sizeOf } from './images';
 import type { SkiaApi } from './skia';
 

@@ -1,7 +1,9 @@
 import type { SkColor, SkImage } from '@shopify/react-native-skia';
+
 import type { Corners, Size } from '@/model/geometry';
 import { inPixels } from '@/rules/geometry/corners';
 import { homographyOnto, invert } from '@/rules/geometry/perspective';
+
 import { paintImage, sizeOf } from './images';
 import { FilterMode, MipmapMode, TileMode, type SkiaApi } from './skia';
 

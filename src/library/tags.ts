@@ -4,6 +4,7 @@ import type { Tag } from '@/model/tag';
 import { UserError } from '@/model/UserError';
 import { checkedUniqueName } from '@/rules/names';
 import { allowsAnotherTag, ProRequiredError } from '@/rules/plans';
+
 import type { Library } from './Library';
 
 function nextColour(palette: string[], tags: Tag[]): string {

@@ -5,6 +5,7 @@ import type { Vault } from '@/model/vault';
 import { checkedUniqueName } from '@/rules/names';
 import { allowsAnotherVault, ProRequiredError } from '@/rules/plans';
 import type { Biometrics } from '@/services/Biometrics';
+
 import type { Library } from './Library';
 
 /** What the user chooses about a vault. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { boxSchema, cornersSchema, rotationSchema } from './geometry';
 
 export const FILTERS = ['original', 'enhanced', 'bw'] as const;

@@ -1,6 +1,8 @@
 import type { PDFContext, PDFRef } from 'pdf-lib/cjs';
+
 import type { EncodedImage } from '@/imaging/images';
 import { findPngChunk } from '@/imaging/pngChunks';
+
 import { ImageStream } from './ImageStream';
 
 /** Tells a PDF reader that each row starts with a PNG filter byte. */

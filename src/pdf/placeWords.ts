@@ -2,6 +2,7 @@ import type { Box } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
 import { isRightToLeft, needsSpaceBetween } from '@/rules/text/scripts';
 import { splitIntoLines } from '@/rules/text/textLines';
+
 import { alignBoxes } from './alignBoxes';
 
 export interface PlacedWord {

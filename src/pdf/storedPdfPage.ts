@@ -2,6 +2,7 @@ import type { Page } from '@/model/page';
 import { imageFormatOf } from '@/model/paths';
 import { UserError } from '@/model/UserError';
 import type { Files } from '@/services/Files';
+
 import type { PdfPage } from './writePdf';
 
 /** A page's processed image and words, as they are stored. */

@@ -1,9 +1,11 @@
 import { strToU8 } from 'fflate';
 import { PDFDocument, PDFName, StandardFonts, type PDFPage } from 'pdf-lib/cjs';
+
 import { yieldToScreen } from '@/async/yieldToScreen';
 import type { EncodedImage } from '@/imaging/images';
 import { fitWithin } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
+
 import { addStream } from './addStream';
 import { embedImage } from './embedImage';
 import { paperSizeFor } from './paperSize';

@@ -5,6 +5,7 @@ import { getDocument } from '@/db/documents';
 import { listSteps, type Step } from '@/db/processing/steps';
 import { discardFiles } from '@/services/Files';
 import { onReturnToApp } from '@/services/Lifecycle';
+
 import type { QueueContext } from './QueueContext';
 import { runStep } from './runStep';
 import { SCRATCH_FOLDER } from './scratch';

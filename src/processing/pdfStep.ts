@@ -10,6 +10,7 @@ import type { Page } from '@/model/page';
 import { documentFilePath, documentFolder } from '@/model/paths';
 import { readStoredPdfPage } from '@/pdf/storedPdfPage';
 import { writePdf, type PdfPage } from '@/pdf/writePdf';
+
 import type { QueueContext } from './QueueContext';
 import { storeFiles } from './storeFiles';
 

@@ -8,6 +8,7 @@ import { fileByWords } from '@/library/fileByWords';
 import type { OcrBlock, Page } from '@/model/page';
 import { joinWords } from '@/rules/text/textLines';
 import { discardFiles } from '@/services/Files';
+
 import type { QueueContext } from './QueueContext';
 import { readText, wordsAsThePageLies, type PageText } from './reading/readText';
 import { renderFromOriginal } from './renderStep';

@@ -3,6 +3,7 @@ import { advancePage } from '@/db/processing/pageStages';
 import { renderPage } from '@/imaging/renderPage';
 import type { Page } from '@/model/page';
 import { documentFilePath } from '@/model/paths';
+
 import type { QueueContext } from './QueueContext';
 import { evenlyLitPath } from './scratch';
 import { storeFiles } from './storeFiles';

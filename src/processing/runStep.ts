@@ -9,6 +9,7 @@ import {
   type PdfStep,
   type Step,
 } from '@/db/processing/steps';
+
 import { pdfStep } from './pdfStep';
 import type { QueueContext } from './QueueContext';
 import { readStep } from './readStep';

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+
 import { clamp } from './numbers';
 
 export const TRASH_DAYS = 30;

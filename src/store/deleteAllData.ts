@@ -1,6 +1,7 @@
 import { eraseDatabase } from '@/db/eraseDatabase';
 import { DOCUMENTS_FOLDER } from '@/model/paths';
 import { UserError } from '@/model/UserError';
+
 import type { OpenApp } from './openApp';
 
 async function eraseThisDevice({

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { requeuePages } from '@/db/processing/pageStages';
 import { endPdfStep } from '@/db/processing/steps';
 import { redoLostImages } from '@/library/redoLostImages';
@@ -6,6 +7,7 @@ import type { PageStage } from '@/model/page';
 import { startPageQueue, type PageQueue } from '@/processing/pageQueue';
 import type { QueueContext } from '@/processing/QueueContext';
 import { errorMessage, isDiskFull } from '@/rules/errorMessage';
+
 import type { Core } from './Core';
 
 /** The page queue finds its work in the database, and wakes on every change to it. */

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { hasUnsavedWork } from '@/capture/draft/draftChanges';
 import { openDraftKeeper } from '@/capture/draft/draftKeeper';
 import { newEditDraft } from '@/capture/draft/newDraft';
@@ -13,6 +14,7 @@ import { isEdit, type Draft, type Placement } from '@/model/draft';
 import { UserError } from '@/model/UserError';
 import { errorMessage } from '@/rules/errorMessage';
 import type { PickedPhoto } from '@/services/Photos';
+
 import type { Core } from './Core';
 import type { LibraryState } from './libraryStore';
 import type { LockState } from './lockStore';

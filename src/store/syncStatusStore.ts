@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { getSyncRecord } from '@/db/sync/syncRecords';
 import { LIBRARY_BUNDLE_ID } from '@/model/bundle';
 import { UserError } from '@/model/UserError';
@@ -9,6 +10,7 @@ import type { SyncProblem } from '@/services/SyncStore';
 import { removeAllPdfs } from '@/sync/pdfFolder';
 import { syncOnce } from '@/sync/syncOnce';
 import { createSyncScheduler, type RunOutcome } from '@/sync/syncScheduler';
+
 import type { Core } from './Core';
 import type { ProcessingState } from './processingStore';
 

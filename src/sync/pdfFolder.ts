@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+
 import {
   listPrivateDocumentIds,
   markPdfPublished,
@@ -9,6 +10,7 @@ import {
 } from '@/db/sync/publishedPdfs';
 import { pdfFileName } from '@/rules/fileName';
 import type { SyncStore } from '@/services/SyncStore';
+
 import type { SyncContext } from './SyncContext';
 
 /** The start of the document's id keeps equal titles apart, and the user's own files out of reach. */

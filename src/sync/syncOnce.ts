@@ -6,6 +6,7 @@ import {
   setPushed,
 } from '@/db/sync/syncRecords';
 import { includesVersion, LIBRARY_BUNDLE_ID } from '@/model/bundle';
+
 import { receiveDocument } from './documents/receiveDocument';
 import { sendDocument } from './documents/sendDocument';
 import { receiveLibrary, receiveLibraryEdits, sendLibrary } from './library/syncLibrary';

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+
 import { renderApp, tap } from '../support/screens/renderApp';
 import { draftPageIds, takePhotos } from '../support/screens/takePhotos';
 import { openTestApp } from '../support/testApp';

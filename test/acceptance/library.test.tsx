@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+
 import { getDocument } from '@/db/documents';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 import { MATCH_HIGHLIGHT } from '@/theme/libraryColours';
+
 import { DAY } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';

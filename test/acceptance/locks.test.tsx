@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import type { ScanDocument } from '@/model/document';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';
 import { leaveAndReturn, setVaultLock } from '../support/library';

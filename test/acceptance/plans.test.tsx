@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { DAY } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import { renderApp, tap } from '../support/screens/renderApp';

@@ -1,6 +1,9 @@
 import { join } from 'node:path';
+
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
+
 import { loadEdgeModel } from '../../dev/node/edgeModel';
 import { readUri } from '../../dev/node/files';
 import { createNodeOcr } from '../../dev/node/ocr';

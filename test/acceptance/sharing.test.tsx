@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { listAnnotations } from '@/db/annotations';
 import { listPages, updatePage } from '@/db/pages';
 import { putSignature } from '@/db/signatures';
@@ -7,6 +8,7 @@ import { encodeJpeg } from '@/imaging/images';
 import type { Page, PageRecipe } from '@/model/page';
 import { WATERMARK_TEXT } from '@/pdf/watermark';
 import { unionOf } from '@/rules/geometry/boxes';
+
 import { createNodeOcr } from '../../dev/node/ocr';
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { parseScanOptions } from '../../dev/commands/scanOptions';
 import { createNodeFiles } from '../../dev/node/files';
 import { makeTemporaryFolder } from '../support/cleanUp';

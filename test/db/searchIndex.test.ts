@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { openDatabase } from '@/db/Database';
 import { deleteDocument } from '@/db/documents';
 import { listPages, replacePages, updatePage } from '@/db/pages';
+
 import { openNodeSqlite } from '../../dev/node/sqlite';
 import { addDocument } from '../support/addDocument';
 import { makeTemporaryFolder } from '../support/cleanUp';

@@ -1,6 +1,7 @@
 import { compressImage, SMALL_PAGE_BYTES } from '@/export/compressImage';
 import { disposing } from '@/imaging/disposing';
 import { encodeJpeg } from '@/imaging/images';
+
 import { loadSkia, loadSkiaFonts } from '../../dev/node/skia';
 import { printSheet } from '../support/marks';
 import { A4_AT_200_DPI } from '../support/records';

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+
 import { listPages, updatePage } from '@/db/pages';
 import { sweepOldExports } from '@/export/exportFiles';
 import { exportPdf, type ExportRequest, type ExportWatcher } from '@/export/exportPdf';
@@ -6,6 +7,7 @@ import type { ScanDocument } from '@/model/document';
 import type { PageStage } from '@/model/page';
 import { UNCHANGED_MASKING, withRegionDrawn } from '@/rules/masks/masking';
 import { ProRequiredError } from '@/rules/plans';
+
 import { DAY, HOUR } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import { annotate, penStroke, textBox } from '../support/marks';

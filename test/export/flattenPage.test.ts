@@ -6,6 +6,7 @@ import { encodeOneBitPng } from '@/imaging/oneBitPng';
 import type { Annotation } from '@/model/annotation';
 import type { Box } from '@/model/geometry';
 import type { PdfPage } from '@/pdf/writePdf';
+
 import { loadSkia, loadSkiaFonts } from '../../dev/node/skia';
 import { highlight, penStroke, printSheet, textBox } from '../support/marks';
 

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+
 import { useEffect, useImperativeHandle, useState } from 'react';
+
 import type { LiveFrame } from '@/capture/live/LiveFrame';
 import type { SkiaApi } from '@/imaging/skia';
 import type { CameraTrouble, ViewfinderProps } from '@/services/Camera';
 import type { Services } from '@/services/Services';
+
 import { fillBox, paintJpeg } from '../support/paint';
 
 /** A small white page with a few dark lines on it. */

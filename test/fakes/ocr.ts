@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@/model/language';
 import type { OcrEngine } from '@/services/OcrEngine';
+
 import { layOutWords } from '../support/words';
 
 /** Reads `text` on every page, or fails. */

@@ -1,6 +1,7 @@
 import { cropPage } from '@/imaging/cropPage';
 import { paintImage, readRgba, sizeOf } from '@/imaging/images';
 import { FULL_FRAME } from '@/model/geometry';
+
 import { loadSkia } from '../../dev/node/skia';
 import { a4Corners, photographSheet, tonesWithin } from '../support/edges/edgeScenes';
 import { fillBox } from '../support/paint';

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+
 import { truePageSize } from '@/imaging/truePageSize';
 import { FULL_FRAME } from '@/model/geometry';
 import { mapCorners } from '@/rules/geometry/corners';
+
 import { A4, a4Corners } from '../support/edges/edgeScenes';
 import { seededRandom } from '../support/seededRandom';
 

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+
 import { getPage, updatePage } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 import { foldQuery, foldText } from '@/rules/text/foldText';
+
 import { addDocument } from '../support/addDocument';
 import { foundTitles, search } from '../support/library';
 import { openTestApp, type TestApp } from '../support/testApp';

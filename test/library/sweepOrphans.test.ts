@@ -1,5 +1,6 @@
 import { deleteDocument } from '@/db/documents';
 import { markFolderToSweep } from '@/db/storedFiles';
+
 import { addDocument } from '../support/addDocument';
 import { fileFaults, NO_FILE_FAULTS } from '../support/fileFaults';
 import { openTestApp, restart, settle } from '../support/testApp';

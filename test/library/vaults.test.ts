@@ -1,6 +1,7 @@
 import { getDocument } from '@/db/documents';
 import { listVaults } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { addDocument } from '../support/addDocument';
 import { setVaultLock } from '../support/library';
 import { openTestApp, settle, type TestApp } from '../support/testApp';

@@ -4,6 +4,7 @@ import { encodeOneBitPng } from '@/imaging/oneBitPng';
 import type { SkiaApi } from '@/imaging/skia';
 import type { OcrBlock } from '@/model/page';
 import { writePdf } from '@/pdf/writePdf';
+
 import { loadSkia } from '../../dev/node/skia';
 import { readPdf } from '../support/pdf/readPdf';
 import { fromTheRight, storedWords } from '../support/words';

@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import type { Browser, Page } from 'playwright-core';
-import { readPdf } from '../support/pdf/readPdf';
+
 import { launchChromium, servePreview } from './preview';
+import { readPdf } from '../support/pdf/readPdf';
 
 const INVOICE = join(__dirname, '../../dev/samples/invoice.jpg');
 const PHONE = { width: 390, height: 844 };

@@ -1,6 +1,7 @@
 import { deleteDocument } from '@/db/documents';
 import { listPages, replacePages } from '@/db/pages';
 import { documentFolder } from '@/model/paths';
+
 import {
   afterNextWrite,
   drawOn,

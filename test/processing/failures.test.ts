@@ -1,5 +1,6 @@
 import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
+
 import {
   afterNextWrite,
   drawOn,

@@ -2,6 +2,7 @@ import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
 import { openApp } from '@/store/openApp';
+
 import { addDocument } from '../support/addDocument';
 import { killAtWrite } from '../support/killAtWrite';
 import { editPage, expectNoStrayFiles, saveScan, stagesOf } from '../support/savedScan';

@@ -1,6 +1,7 @@
 import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { readUri } from '../../dev/node/files';
 import {
   afterNextWrite,

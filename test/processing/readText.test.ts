@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+
 import { disposing } from '@/imaging/disposing';
 import { encodeJpeg, paintImage } from '@/imaging/images';
 import type { SkiaApi } from '@/imaging/skia';
@@ -10,6 +11,7 @@ import { readText } from '@/processing/reading/readText';
 import { turnWords } from '@/processing/reading/turns';
 import { joinWords } from '@/rules/text/textLines';
 import type { OcrEngine, RecognisedWord } from '@/services/OcrEngine';
+
 import { createNodeFiles } from '../../dev/node/files';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { loadSkia } from '../../dev/node/skia';

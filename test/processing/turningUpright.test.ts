@@ -1,5 +1,6 @@
 import { listPages } from '@/db/pages';
 import { turnWords } from '@/processing/reading/turns';
+
 import { scanOf } from '../support/drafts';
 import {
   afterNextWrite,

@@ -8,10 +8,12 @@ import { PROJECT_ROOT, runExpo } from '../../dev/release/bundles';
 const copy = mkdtempSync(join(tmpdir(), 'flatleaf-prebuild-'));
 
 beforeAll(() => {
-  for (const file of ['app.json', 'package.json'])
+  for (const file of ['app.json', 'package.json']) {
     copyFileSync(join(PROJECT_ROOT, file), join(copy, file));
-  for (const folder of ['assets', 'modules', 'node_modules'])
+  }
+  for (const folder of ['assets', 'modules', 'node_modules']) {
     symlinkSync(join(PROJECT_ROOT, folder), join(copy, folder));
+  }
   runExpo(['prebuild', '--no-install', '--template', './node_modules/expo/template.tgz'], copy);
 });
 

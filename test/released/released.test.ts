@@ -1,9 +1,11 @@
 // Each folder here holds what one release stored. Never change one: make the app read it.
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { listTrash } from '@/db/trash';
 import { exportPdf } from '@/export/exportPdf';
 import { PLANS } from '@/rules/plans';
+
 import { createNodeFiles } from '../../dev/node/files';
 import { openNodeSqlite } from '../../dev/node/sqlite';
 import { createFakeKeyValueStore } from '../fakes/keyValueStore';

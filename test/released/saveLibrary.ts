@@ -2,17 +2,20 @@
 // It uses the app as an owner would, and leaves what was stored in a folder named after the version.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { getDocument } from '@/db/documents';
 import { saveSignature } from '@/db/signatures';
 import { drawAnnotation } from '@/imaging/annotations/drawAnnotation';
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
 import type { Services } from '@/services/Services';
 import { openApp, type OpenApp } from '@/store/openApp';
+
 import { loadEdgeModel } from '../../dev/node/edgeModel';
 import { createNodeOcr } from '../../dev/node/ocr';
 import { openNodeSqlite } from '../../dev/node/sqlite';
 import { version } from '../../package.json';
 import { createBaseServices } from '../support/baseServices';
+import { libraryOf } from '../support/libraryOf';
 import {
   annotate,
   highlight,
@@ -22,7 +25,6 @@ import {
   textBox,
   zigzagSignature,
 } from '../support/marks';
-import { libraryOf } from '../support/libraryOf';
 import { paintJpeg } from '../support/paint';
 
 /** Small photos with large letters, since every release adds its files to the repository. */

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { listAnnotatedPages } from '@/db/annotations';
 import { listSignatures, putSignature } from '@/db/signatures';
 import { putVault } from '@/db/vaults';
@@ -6,6 +7,7 @@ import type { Annotation, Signature } from '@/model/annotation';
 import type { ScanDocument } from '@/model/document';
 import { PRESET_VAULTS } from '@/model/vault';
 import { INK_COLOURS } from '@/theme/marks';
+
 import { addDocument } from '../support/addDocument';
 import { annotate, penStroke, textBox, zigzagSignature } from '../support/marks';
 import { layOutStage, touch } from '../support/screens/markScreens';

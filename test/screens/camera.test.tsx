@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
 import { getDocument } from '@/db/documents';
+
 import { addDocument } from '../support/addDocument';
 import type { Scene } from '../support/live/scenes';
 import {

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Dimensions } from 'react-native';
+
 import { listPages, updatePage } from '@/db/pages';
 import type { Page } from '@/model/page';
+
 import { DAY } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import { renderApp, tap, typeInto } from '../support/screens/renderApp';

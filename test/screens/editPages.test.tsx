@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { listPages } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { addDocument } from '../support/addDocument';
 import { capture, draftPages, idsOf, scanOf } from '../support/drafts';
 import { setVaultLock } from '../support/library';

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { addDocument } from '../support/addDocument';
 import { afterThisTest } from '../support/cleanUp';
 import { touch } from '../support/screens/markScreens';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp } from '../support/testApp';
 

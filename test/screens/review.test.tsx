@@ -2,7 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
 import { FULL_FRAME } from '@/model/geometry';
+
 import { INSET_CORNERS } from '../fakes/edgeDetector';
 import { capturePages, draftPages, idsOf, scanOf } from '../support/drafts';
 import { renderApp, tap } from '../support/screens/renderApp';

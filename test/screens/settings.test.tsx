@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { addDocument } from '../support/addDocument';
 import { renderApp, tap } from '../support/screens/renderApp';
 import { openTestApp } from '../support/testApp';

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { addDocument } from '../support/addDocument';
 import { blackShare, readExport } from '../support/pdf/exportedPdf';
 import { layOutStage, shareAndRead, touch } from '../support/screens/markScreens';

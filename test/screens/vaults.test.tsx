@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
+
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { addDocument } from '../support/addDocument';
 import { renderApp, tap, typeInto } from '../support/screens/renderApp';
 import { openTestApp } from '../support/testApp';

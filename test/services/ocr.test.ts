@@ -1,9 +1,11 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { joinWords } from '@/rules/text/textLines';
 import { wordsOfLines, type RecognisedLine } from '@/services/ocr/recognisedLines';
 import { TESSERACT_CODES } from '@/services/ocr/tesseract';
 import { visionLanguages, visionTags } from '@/services/ocr/vision';
+
 import { layOutWords } from '../support/words';
 
 /** A line as an engine reports it: its whole text, and the pieces it cut that into. */

@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+
 import { joinWords } from '@/rules/text/textLines';
+
 import { createNodeOcr } from '../../dev/node/ocr';
 
 const ocr = createNodeOcr();

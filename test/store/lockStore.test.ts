@@ -1,4 +1,5 @@
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { MINUTE } from '../fakes/clock';
 import { leaveAndReturn, setVaultLock } from '../support/library';
 import { openTestApp, restart, setPro, type TestApp } from '../support/testApp';

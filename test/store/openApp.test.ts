@@ -1,5 +1,6 @@
 import { listPages } from '@/db/pages';
 import { isDocumentBusy } from '@/db/sync/syncRecords';
+
 import { addDocument } from '../support/addDocument';
 import { capture, capturePages, draftPages, idsOf, scanOf } from '../support/drafts';
 import { fileFaults, NO_FILE_FAULTS } from '../support/fileFaults';

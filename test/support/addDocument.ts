@@ -4,6 +4,7 @@ import type { ScanDocument } from '@/model/document';
 import type { Page } from '@/model/page';
 import type { Services } from '@/services/Services';
 import type { Core } from '@/store/Core';
+
 import { paintJpeg } from './paint';
 import { finishedDocument, finishedPage } from './records';
 import { storedWords } from './words';

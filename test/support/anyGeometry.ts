@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { FULL_FRAME } from '@/model/geometry';
 
 export const between = (min, max) =>

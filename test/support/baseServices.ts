@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+
 import { createFakeCloud } from '../../dev/cloud/fakeCloud';
 import { createNodeFiles } from '../../dev/node/files';
 import { createNodePhotos } from '../../dev/node/photos';

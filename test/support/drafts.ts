@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import type { SkiaApi } from '@/imaging/skia';
 import type { DraftPage, Placement } from '@/model/draft';
 import type { OpenApp } from '@/store/openApp';
+
 import { makeTemporaryFolder } from './cleanUp';
 import { fillBox, paintJpeg } from './paint';
 import type { TestApp } from './testApp';

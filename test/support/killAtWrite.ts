@@ -1,9 +1,9 @@
 import { openApp } from '@/store/openApp';
 
-import { createFakeClock } from '../fakes/clock';
-import { createFakeLifecycle } from '../fakes/lifecycle';
 import { launch, settle, type TestApp } from './testApp';
 import type { TestServices } from './testServices';
+import { createFakeClock } from '../fakes/clock';
+import { createFakeLifecycle } from '../fakes/lifecycle';
 
 const NEVER = new Promise<never>(() => {});
 

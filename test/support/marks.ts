@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { replaceAnnotations, saveAnnotations } from '@/db/annotations';
 import { drawAnnotation } from '@/imaging/annotations/drawAnnotation';
 import type { Drawing } from '@/imaging/annotations/typedText';

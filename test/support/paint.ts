@@ -1,4 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+
 import { disposing } from '@/imaging/disposing';
 import { encodeJpeg, paintImage } from '@/imaging/images';
 import type { SkiaApi } from '@/imaging/skia';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import type { DocumentRecord } from '@/db/documents';
 import { FULL_FRAME } from '@/model/geometry';
 import type { Page } from '@/model/page';

@@ -1,6 +1,7 @@
 import { editDocument, getDocument, type DocumentChanges } from '@/db/documents';
 import { listPages, replacePages, updatePage } from '@/db/pages';
 import { UNRENDERED, type Page } from '@/model/page';
+
 import { addDocument } from './addDocument';
 import { fileFaults, NO_FILE_FAULTS } from './fileFaults';
 import { annotate, penStroke } from './marks';

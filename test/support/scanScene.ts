@@ -9,8 +9,8 @@ import { mean, quantile } from '@/imaging/shadows/statistics';
 import type { Box } from '@/model/geometry';
 import type { Filter } from '@/model/page';
 
-import { loadSkia } from '../../dev/node/skia';
 import { photograph, type Rgb, type Scene } from './paperScenes';
+import { loadSkia } from '../../dev/node/skia';
 
 const LONG_SIDE = 640;
 

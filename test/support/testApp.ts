@@ -1,9 +1,10 @@
 import type { Services } from '@/services/Services';
 import { openApp, type OpenApp } from '@/store/openApp';
-import { createFakeClock } from '../fakes/clock';
-import { createFakeLifecycle } from '../fakes/lifecycle';
+
 import { afterThisTest } from './cleanUp';
 import { createTestServices, type TestServices } from './testServices';
+import { createFakeClock } from '../fakes/clock';
+import { createFakeLifecycle } from '../fakes/lifecycle';
 
 export type TestApp = OpenApp & { services: TestServices };
 

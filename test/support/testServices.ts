@@ -1,10 +1,10 @@
+import { createBaseServices } from './baseServices';
+import { makeTemporaryFolder } from './cleanUp';
 import { openNodeSqlite } from '../../dev/node/sqlite';
 import { createFakeCamera } from '../fakes/camera';
 import { createFakeBiometrics, createFakeDisplay, createFakeSharing } from '../fakes/device';
 import { createFakeEdgeDetector } from '../fakes/edgeDetector';
 import { createFakeOcr } from '../fakes/ocr';
-import { createBaseServices } from './baseServices';
-import { makeTemporaryFolder } from './cleanUp';
 
 export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
 

@@ -1,5 +1,6 @@
 import { listPages } from '@/db/pages';
 import type { Files } from '@/services/Files';
+
 import { addDocument } from '../support/addDocument';
 import { libraryOf } from '../support/libraryOf';
 import {

@@ -1,4 +1,5 @@
 import { getDocument } from '@/db/documents';
+
 import { DAY, MINUTE } from '../fakes/clock';
 import { edit, openDevice, openSyncedPair, purge, sync, titlesOn } from '../support/sync/devices';
 

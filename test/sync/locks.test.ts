@@ -1,5 +1,6 @@
 import { listVaults } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { DAY, MINUTE } from '../fakes/clock';
 import { addDocument } from '../support/addDocument';
 import { libraryOf } from '../support/libraryOf';

@@ -1,5 +1,6 @@
 import { getDocument } from '@/db/documents';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { addDocument } from '../support/addDocument';
 import {
   addNote,

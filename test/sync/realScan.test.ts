@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
+
 import { getDocument } from '@/db/documents';
 import { saveSignature } from '@/db/signatures';
+
 import { createNodeOcr } from '../../dev/node/ocr';
 import { afterThisTest } from '../support/cleanUp';
 import { cameraFile, capture, scanOf } from '../support/drafts';

@@ -1,6 +1,7 @@
 import { getDocument } from '@/db/documents';
 import { ProRequiredError } from '@/rules/plans';
 import { deleteAllData } from '@/store/deleteAllData';
+
 import { addDocument } from '../support/addDocument';
 import { scanOf } from '../support/drafts';
 import { edit, openSyncedPair, sync, titlesOn } from '../support/sync/devices';

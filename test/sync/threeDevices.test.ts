@@ -1,6 +1,8 @@
 import { v5 as deriveId } from 'uuid';
+
 import { getDocument } from '@/db/documents';
 import type { Files } from '@/services/Files';
+
 import { libraryOf } from '../support/libraryOf';
 import { seededRandom } from '../support/seededRandom';
 import { openDevice, sync } from '../support/sync/devices';

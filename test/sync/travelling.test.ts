@@ -3,6 +3,7 @@ import { putSignature } from '@/db/signatures';
 import { deleteTag, listTags, putTag } from '@/db/tags';
 import { deleteVault, listVaults } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { addDocument } from '../support/addDocument';
 import { libraryOf } from '../support/libraryOf';
 import {

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+
 import { createListeners, type Unsubscribe } from '@/async/listeners';
 import type { Database, Transaction } from '@/db/Database';
 import { deleteDraft, getDraft, putDraft } from '@/db/draft';

@@ -4,6 +4,7 @@ import { deleteDraft } from '@/db/draft';
 import { sweepOrphans } from '@/library/sweepOrphans';
 import { isEdit } from '@/model/draft';
 import type { Services } from '@/services/Services';
+
 import { hasUnsavedWork } from './draftChanges';
 import type { DraftKeeper } from './draftKeeper';
 

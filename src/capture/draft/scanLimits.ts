@@ -1,6 +1,7 @@
 import { hasNewPhotos, type Draft, type Placement } from '@/model/draft';
 import { UserError } from '@/model/UserError';
 import { allowsBatch, ProRequiredError, type Plan } from '@/rules/plans';
+
 import { findPage } from './draftEdits';
 
 /** How many photos the draft can take at this place. Throws, with the reason, if it is none. */

@@ -1,4 +1,5 @@
 import { intlFormat } from 'date-fns/intlFormat';
+
 import { replaceAnnotations } from '@/db/annotations';
 import type { Transaction } from '@/db/Database';
 import { putDocument } from '@/db/documents';
@@ -14,6 +15,7 @@ import { UserError } from '@/model/UserError';
 import { PRESET_VAULT_IDS } from '@/model/vault';
 import { isLost, type Files } from '@/services/Files';
 import type { Services } from '@/services/Services';
+
 import { hasUnsavedWork, isChanged, isReshaped, recipeChanges } from './draftChanges';
 
 type Surroundings = Pick<Services, 'clock' | 'files' | 'locale'>;

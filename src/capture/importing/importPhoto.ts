@@ -2,6 +2,7 @@ import { UserError } from '@/model/UserError';
 import { isDiskFull } from '@/rules/errorMessage';
 import type { PhotoFile, Photos, PickedPhoto } from '@/services/Photos';
 import type { Services } from '@/services/Services';
+
 import { LONG_SIDE } from '../photoSizes';
 import { isCutOff } from './isCutOff';
 

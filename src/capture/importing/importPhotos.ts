@@ -3,6 +3,7 @@ import { allowsBatch, type Plan } from '@/rules/plans';
 import { countOf } from '@/rules/plural';
 import type { PickedPhoto } from '@/services/Photos';
 import type { Services } from '@/services/Services';
+
 import { importPhoto } from './importPhoto';
 
 /** More would not fit in a notice. */

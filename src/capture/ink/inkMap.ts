@@ -1,5 +1,6 @@
 import type { GreyImage } from '@/imaging/GreyImage';
 import type { Corners } from '@/model/geometry';
+
 import { CELLS, PIXELS_PER_CELL, samplePage } from './samplePage';
 
 /**

@@ -1,10 +1,11 @@
 import type { Corners } from '@/model/geometry';
-import { compareInk, type Likeness } from '../ink/compareInk';
-import { mapInk, type InkMap } from '../ink/inkMap';
+
 import { findObstacle, runsOffFrame, type Obstacle } from './findObstacle';
 import type { LiveFrame } from './LiveFrame';
 import { rememberPage, type PageMemory } from './pageMemory';
 import { inOrderOf, movement } from './steadyOutline';
+import { compareInk, type Likeness } from '../ink/compareInk';
+import { mapInk, type InkMap } from '../ink/inkMap';
 
 /** What has become of the page that was last photographed, if it is seen again. */
 type Fate = 'captured' | 'samePage' | 'dropped';

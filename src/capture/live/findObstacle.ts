@@ -1,6 +1,7 @@
 import { FULL_FRAME, type Corners } from '@/model/geometry';
 import { areaOf } from '@/rules/geometry/corners';
 import { isInFrame } from '@/rules/geometry/points';
+
 import { sharpness } from '../sharpness';
 import { lightWithin } from './frameColour';
 import { handCoversPage } from './hands';

@@ -1,6 +1,7 @@
 import type { GreyImage } from '@/imaging/GreyImage';
 import type { Corners, Point } from '@/model/geometry';
 import { homographyOnto, project } from '@/rules/geometry/perspective';
+
 import { NEUTRAL, type LiveFrame } from './LiveFrame';
 
 /** The two ratios stay the same when a surface is darker, or in shadow. */

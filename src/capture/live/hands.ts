@@ -1,5 +1,6 @@
 import type { Corners } from '@/model/geometry';
 import { homographyOnto, project } from '@/rules/geometry/perspective';
+
 import { colourAt, paperColour, type Colour } from './frameColour';
 import type { LiveFrame } from './LiveFrame';
 

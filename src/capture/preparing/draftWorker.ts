@@ -4,9 +4,10 @@ import type { Draft, DraftPage } from '@/model/draft';
 import { isDiskFull } from '@/rules/errorMessage';
 import { onReturnToApp } from '@/services/Lifecycle';
 import type { Services } from '@/services/Services';
+
+import { isPrepared, needsCopies, takeNextStep, type PreparationServices } from './preparePage';
 import { changePages } from '../draft/draftEdits';
 import type { DraftKeeper } from '../draft/draftKeeper';
-import { isPrepared, needsCopies, takeNextStep, type PreparationServices } from './preparePage';
 
 /**
  * Prepares the draft's pages, one step at a time. Native copies are made as soon as a page comes.

@@ -1,10 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import { cropPage } from '@/imaging/cropPage';
 import { encodeJpeg } from '@/imaging/images';
 import { shrinkImage } from '@/imaging/shrinkImage';
 import type { DraftPage } from '@/model/draft';
 import { FULL_FRAME, type Corners } from '@/model/geometry';
 import type { Services } from '@/services/Services';
+
 import type { InkMap } from '../ink/inkMap';
 import { LONG_SIDE } from '../photoSizes';
 import { withStoredImage } from '../withStoredImage';

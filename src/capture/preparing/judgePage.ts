@@ -1,6 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import { readGrey } from '@/imaging/readGrey';
 import { rectangle } from '@/rules/geometry/corners';
+
 import { compareInk } from '../ink/compareInk';
 import { mapInk, UNKNOWN, upsideDown, type InkMap } from '../ink/inkMap';
 import { sharpness } from '../sharpness';

@@ -1,5 +1,6 @@
 import type { Draft, DraftPage } from '@/model/draft';
 import type { Services } from '@/services/Services';
+
 import { LONG_SIDE } from '../photoSizes';
 import { inspectPage, type InspectionServices } from './inspectPage';
 

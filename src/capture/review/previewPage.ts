@@ -3,6 +3,7 @@ import { renderPreview } from '@/imaging/renderPage';
 import { ImageFormat } from '@/imaging/skia';
 import type { PageRecipe } from '@/model/page';
 import type { Services } from '@/services/Services';
+
 import { withStoredImage } from '../withStoredImage';
 
 const PREVIEW_QUALITY = 90;

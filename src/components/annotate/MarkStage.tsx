@@ -1,5 +1,6 @@
 import { Path } from '@shopify/react-native-skia';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
 import { PageStage } from '@/components/stage/PageStage';
 import { twoFingerGestures, type PageView } from '@/components/stage/usePageView';
 import { useWetInk } from '@/components/stage/useWetInk';
@@ -8,6 +9,7 @@ import { HIGHLIGHT_OPACITY } from '@/imaging/annotations/drawAnnotation';
 import { grow, WHOLE_PAGE } from '@/rules/geometry/boxes';
 import { boundsOf } from '@/rules/marks/marks';
 import { crossingTest } from '@/rules/marks/strokes';
+
 import { Mark } from './Marks';
 import { FollowFinger, SelectionOutline } from './Selection';
 import { spokenStage } from './spokenStage';

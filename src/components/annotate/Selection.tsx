@@ -1,6 +1,7 @@
 import { Circle, DashPathEffect, Group, Rect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+
 import type { Box, Size } from '@/model/geometry';
 import type { Frame } from '@/rules/geometry/pageView';
 import { handleOf, outlineOf } from '@/rules/marks/markGrip';

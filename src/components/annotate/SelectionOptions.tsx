@@ -2,6 +2,7 @@ import { IconButton, Text } from '@/components/ui';
 import type { Annotation } from '@/model/annotation';
 import { boundsOf, placeMark, resizeBox } from '@/rules/marks/marks';
 import { INK_COLOURS } from '@/theme/marks';
+
 import { Swatches } from './Swatches';
 import type { MarkEditor } from './useMarkEditor';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { SignatureTile } from '@/components/signature/SignatureTile';
 import type { PageView } from '@/components/stage/usePageView';
 import { ActionRow, ActionTile, BottomBar, type IconName, PromptDialog } from '@/components/ui';
@@ -9,6 +10,7 @@ import type { Annotation, Signature } from '@/model/annotation';
 import { signatureMark, type NewMark } from '@/rules/marks/marks';
 import { contentColumn, space, TOUCH_TARGET } from '@/theme';
 import { INK_COLOURS } from '@/theme/marks';
+
 import { BrushOptions } from './BrushOptions';
 import { SelectionOptions } from './SelectionOptions';
 import type { MarkEditor } from './useMarkEditor';

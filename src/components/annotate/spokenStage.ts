@@ -2,6 +2,7 @@ import { moveActions, spokenActions } from '@/components/ui';
 import type { Annotation } from '@/model/annotation';
 import { boundsOf, keepOnPage, placeMark } from '@/rules/marks/marks';
 import { countOf } from '@/rules/plural';
+
 import type { MarkEditor } from './useMarkEditor';
 
 /** As a share of the page. */

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { saveAnnotations } from '@/db/annotations';
 import { useApp } from '@/hooks/useApp';
 import type { AnnotatedPage, Annotation } from '@/model/annotation';

@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import type { PageView } from '@/components/stage/usePageView';
 import type { Box, Point } from '@/model/geometry';
 import { dragBox, gripAt, REACH, type Grip } from '@/rules/marks/markGrip';
 import { boundsOf, markAt, placeMark, resizeBox } from '@/rules/marks/marks';
+
 import type { MarkEditor } from './useMarkEditor';
 
 /** In points: a finger that moves less than this has tapped. */

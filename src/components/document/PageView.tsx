@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
 import { AnnotationLayer } from '@/components/annotate/AnnotationLayer';
 import { Icon, StoredImage, Text } from '@/components/ui';
 import { listAnnotations } from '@/db/annotations';
@@ -11,6 +12,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { Size } from '@/model/geometry';
 import { fitFrame } from '@/rules/geometry/pageView';
 import { space, useColours } from '@/theme';
+
 import { Zoomable } from './Zoomable';
 
 /** Whether the page's image is gone from the disk. If so, it is made again from the photo. */

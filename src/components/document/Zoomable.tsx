@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import type { Point, Size } from '@/model/geometry';
 import { panFrame, zoomFrame, type Frame } from '@/rules/geometry/pageView';
 import { TOUCH_TARGET } from '@/theme';

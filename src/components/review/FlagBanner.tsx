@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { nextFlagged, type PageFlag } from '@/capture/review/pageFlags';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { countOf } from '@/rules/plural';

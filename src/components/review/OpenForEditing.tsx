@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+
 import { hasUnsavedWork } from '@/capture/draft/draftChanges';
 import { Button, EditorHeader, EmptyState, Loading, Screen } from '@/components/ui';
 import { goBack } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { errorMessage } from '@/rules/errorMessage';
+
 import { useDiscardDraft } from './useDiscardDraft';
 import { useDraft } from './useDraft';
 

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { flagsOf } from '@/capture/review/pageFlags';
 import { BottomBar, Button, EditorHeader, Screen } from '@/components/ui';
 import { goBack } from '@/hooks/navigation';
@@ -8,6 +9,7 @@ import { useApp } from '@/hooks/useApp';
 import { isEdit, type Draft } from '@/model/draft';
 import type { Corners } from '@/model/geometry';
 import { FILTER_NAMES, type Filter } from '@/model/page';
+
 import { CropEditor } from './crop/CropEditor';
 import { FilterPicker } from './FilterPicker';
 import { FlagBanner } from './FlagBanner';

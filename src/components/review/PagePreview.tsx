@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { LONG_SIDE } from '@/capture/photoSizes';
 import { previewPage } from '@/capture/review/previewPage';
 import { Text } from '@/components/ui';
@@ -8,6 +9,7 @@ import { useApp } from '@/hooks/useApp';
 import type { DraftPage } from '@/model/draft';
 import type { Size } from '@/model/geometry';
 import { radius, space, useColours } from '@/theme';
+
 import { PageThumbnail } from './PageThumbnail';
 
 function usePreview({ screenCopyPath, corners, rotation, filter }: DraftPage) {

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+
 import { hasUnsavedWork } from '@/capture/draft/draftChanges';
 import { Icon, IconButton, Tappable, Text } from '@/components/ui';
 import { isEdit } from '@/model/draft';
 import { countOf } from '@/rules/plural';
 import { radius, space, useColours } from '@/theme';
+
 import { useDiscardDraft } from './useDiscardDraft';
 import { useDraft } from './useDraft';
 

@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, useRoute } from 'expo-router/react-navigation';
+
 import { hasUnsavedWork } from '@/capture/draft/draftChanges';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
@@ -7,6 +8,7 @@ import { useMessages } from '@/hooks/useMessages';
 import { isEdit, type Draft } from '@/model/draft';
 import { countOf } from '@/rules/plural';
 import type { Question } from '@/store/messageStore';
+
 import { useDraft } from './useDraft';
 
 function discardQuestion(draft: Draft): Question {

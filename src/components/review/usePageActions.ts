@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+
 import { isReshaped } from '@/capture/draft/draftChanges';
 import { requireRoom } from '@/capture/draft/scanLimits';
 import { listAnnotatedPageIds } from '@/db/annotations';

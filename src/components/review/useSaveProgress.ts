@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+
 import { listPageStates, type PageState } from '@/db/pages';
 import { useApp } from '@/hooks/useApp';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { isEdit, type Draft, type DraftPage } from '@/model/draft';
+
 import { useDraft } from './useDraft';
 import type { Saving } from './useSave';
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Text as NativeText } from 'react-native';
+
 import { Thumbnail } from '@/components/library/Thumbnail';
 import { ListCard, Text } from '@/components/ui';
 import { useDateLabel } from '@/hooks/useDateLabel';

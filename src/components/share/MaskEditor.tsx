@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+
 import { useFingerTrail } from '@/components/stage/useFingerTrail';
 import { twoFingerGestures, usePageView } from '@/components/stage/usePageView';
 import { BottomBar, EditorHeader, Text } from '@/components/ui';
@@ -13,6 +14,7 @@ import { toStage } from '@/rules/geometry/pageView';
 import { boxBetweenEnds } from '@/rules/marks/strokes';
 import { contentColumn, space } from '@/theme';
 import { MASK_COLOURS } from '@/theme/marks';
+
 import { MaskedPage } from './MaskedPage';
 import { SharedPageTurner } from './SharedPageTurner';
 import type { ShareOptions } from './useShareOptions';

@@ -1,5 +1,6 @@
 import { Rect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
+
 import { Marks } from '@/components/annotate/Marks';
 import { PageStage } from '@/components/stage/PageStage';
 import type { PageView } from '@/components/stage/usePageView';

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { findExportObstacle } from '@/export/obstacles';
 import { findRegions, maskedTitle } from '@/export/planMasks';
 import type { Shareable, SharedPage } from '@/export/shareable';

@@ -1,6 +1,7 @@
 import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+
 import { useWetInk } from '@/components/stage/useWetInk';
 import { Text } from '@/components/ui';
 import { strokePath } from '@/imaging/annotations/strokePath';

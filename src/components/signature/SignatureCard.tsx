@@ -1,5 +1,6 @@
 import { Canvas, Path } from '@shopify/react-native-skia';
 import { StyleSheet, View } from 'react-native';
+
 import { Tappable } from '@/components/ui';
 import { strokePath } from '@/imaging/annotations/strokePath';
 import type { Signature } from '@/model/annotation';

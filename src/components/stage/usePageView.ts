@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { Dimensions, type LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+
 import type { Point, Size } from '@/model/geometry';
 import type { Page } from '@/model/page';
 import { fitFrame, panFrame, toPage, zoomFrame } from '@/rules/geometry/pageView';

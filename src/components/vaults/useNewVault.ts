@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+
 import { openPaywall } from '@/hooks/navigation';
 import { useVaults } from '@/hooks/useLibrary';
 import { usePlan } from '@/hooks/usePlan';

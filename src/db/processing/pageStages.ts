@@ -1,5 +1,6 @@
 import type { ScanDocument } from '@/model/document';
 import type { Page, PageStage } from '@/model/page';
+
 import type { Reader, Transaction } from '../Database';
 import { editDocument } from '../documents';
 import { getPage, updatePage } from '../pages';

@@ -1,4 +1,5 @@
 import type { LibraryEntry } from '@/model/bundle';
+
 import type { Reader, Transaction } from '../Database';
 import { putRow } from '../putRow';
 import { listOf, select, sql } from '../sql';

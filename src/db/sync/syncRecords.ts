@@ -1,4 +1,5 @@
 import { LIBRARY_BUNDLE_ID, type Bundle, type Version } from '@/model/bundle';
+
 import type { Reader, Transaction } from '../Database';
 import { putRow } from '../putRow';
 import { execute, listOf, sql } from '../sql';

@@ -1,7 +1,9 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+
 import type { Annotation } from '@/model/annotation';
 import type { Size } from '@/model/geometry';
 import { refitStroke, signatureBounds } from '@/rules/marks/strokes';
+
 import { disposing } from '../disposing';
 import { BlendMode, PaintStyle, StrokeCap, StrokeJoin, type SkiaApi } from '../skia';
 import { strokePath } from './strokePath';

@@ -2,6 +2,7 @@ import type { Annotation } from '@/model/annotation';
 import type { Point, Size } from '@/model/geometry';
 import { UserError } from '@/model/UserError';
 import { boundsOf, centredOn, keepOnPage, type NewMark } from '@/rules/marks/marks';
+
 import { measureText, type Drawing, type TypedText } from './typedText';
 
 const MAX_TEXT_LENGTH = 2000;

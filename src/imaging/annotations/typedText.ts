@@ -1,9 +1,11 @@
 import type { SkCanvas, SkParagraph, SkRect } from '@shopify/react-native-skia';
+
 import type { Annotation } from '@/model/annotation';
 import type { Box, Size } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
 import { unionOf } from '@/rules/geometry/boxes';
 import type { Services } from '@/services/Services';
+
 import { disposing } from '../disposing';
 import { TextAlign, TextDirection } from '../skia';
 

@@ -1,8 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import { FULL_FRAME, type Corners, type Point } from '@/model/geometry';
 import { isConvex, mapCorners } from '@/rules/geometry/corners';
 import { clampToPhoto, isInFrame } from '@/rules/geometry/points';
 import type { ModelRunner } from '@/services/ModelRunner';
+
 import type { GreyImage } from '../GreyImage';
 import { sizeOf } from '../images';
 import type { SkiaApi } from '../skia';

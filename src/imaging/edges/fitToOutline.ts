@@ -1,5 +1,6 @@
 import type { Corners, Point } from '@/model/geometry';
 import { isInFrame } from '@/rules/geometry/points';
+
 import { fitLine, shiftSide } from './fitLine';
 import { moveSides, outwardOf, pointAlong, type Side } from './lines';
 import { LAYER, sampleMap, type PageMaps } from './pageMaps';

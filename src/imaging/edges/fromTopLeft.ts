@@ -1,5 +1,6 @@
 import type { Corners, Size } from '@/model/geometry';
 import { inPixels, startingAt } from '@/rules/geometry/corners';
+
 import { outwardOf, sidesOf } from './lines';
 
 /** Starts clockwise corners at the top left, so that the crop turns the page as little as it can. */

@@ -1,8 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import { FULL_FRAME, type Corners, type Size } from '@/model/geometry';
 import { inPixels } from '@/rules/geometry/corners';
 import { homographyOnto, invert, project } from '@/rules/geometry/perspective';
 import { isInFrame } from '@/rules/geometry/points';
+
 import { disposing } from '../disposing';
 import { sizeOf } from '../images';
 import { readGrey } from '../readGrey';

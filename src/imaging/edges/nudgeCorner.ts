@@ -1,5 +1,6 @@
 import type { Point } from '@/model/geometry';
 import { distance, isInFrame } from '@/rules/geometry/points';
+
 import { pointAlong } from './lines';
 import { LAYER, LAYER_COUNT, MAP_SIDE, type PageMaps } from './pageMaps';
 

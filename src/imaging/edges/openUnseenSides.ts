@@ -2,6 +2,7 @@ import { FULL_FRAME, type Corners, type Point, type Size } from '@/model/geometr
 import { inPixels, mapCorners } from '@/rules/geometry/corners';
 import { cross, subtract } from '@/rules/geometry/points';
 import { clamp } from '@/rules/numbers';
+
 import { directionOf, meet, moveSides, sidesOf, step, type Side } from './lines';
 
 const QUARTER_TURN = Math.PI / 2;

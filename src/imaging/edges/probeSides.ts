@@ -1,8 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import { FULL_FRAME, type Corners, type Point } from '@/model/geometry';
 import { mapCorners, startingAt } from '@/rules/geometry/corners';
 import { homographyOnto, project } from '@/rules/geometry/perspective';
 import { isInFrame } from '@/rules/geometry/points';
+
 import { disposing } from '../disposing';
 import { readRgba } from '../images';
 import type { SkiaApi } from '../skia';

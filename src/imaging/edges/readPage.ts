@@ -1,6 +1,7 @@
 import type { Corners } from '@/model/geometry';
 import { isConvex, mapCorners } from '@/rules/geometry/corners';
 import { distance } from '@/rules/geometry/points';
+
 import { fitToOutline } from './fitToOutline';
 import { largestBlob } from './largestBlob';
 import { nudgeCorner } from './nudgeCorner';

@@ -1,5 +1,6 @@
 import type { Corners, Point } from '@/model/geometry';
 import { cross, isInFrame, subtract } from '@/rules/geometry/points';
+
 import { directionOf, meet, pointAlong, type Side } from './lines';
 import { MAP_SIDE } from './pageMaps';
 

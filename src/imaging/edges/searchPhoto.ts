@@ -1,8 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
+
 import { FULL_FRAME, type Corners } from '@/model/geometry';
 import { areaOf, mapCorners, rectangle, startingAt } from '@/rules/geometry/corners';
 import { homographyOnto, project } from '@/rules/geometry/perspective';
 import type { ModelRunner } from '@/services/ModelRunner';
+
 import type { SkiaApi } from '../skia';
 import { clarityOf, coverBulges } from './fitToOutline';
 import { sidesOf } from './lines';

@@ -1,4 +1,5 @@
 import { areaOf } from '@/rules/geometry/corners';
+
 import { CLARITY, type PageGuess } from './PageGuess';
 
 /** The print on a sheet that fills the photo covers at least this share of it. */

@@ -28,10 +28,12 @@ const SAMPLE_SIZE = 2000;
 
 export function findRegions(survey: Survey): Regions {
   const indexAt = new Int32Array(survey.width * survey.height).fill(UNVISITED);
-  for (const row of rowsOf(survey))
+  for (const row of rowsOf(survey)) {
     markEdges(survey, indexAt, row, Slope.fallAcross, Slope.riseAcross);
-  for (const column of columnsOf(survey))
+  }
+  for (const column of columnsOf(survey)) {
     markEdges(survey, indexAt, column, Slope.fallDown, Slope.riseDown);
+  }
 
   const flooded: Int32Array[] = [];
   let room: Int32Array = new Int32Array(indexAt.length);

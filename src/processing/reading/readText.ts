@@ -5,6 +5,7 @@ import { languageOf } from '@/rules/text/scripts';
 import { discardFiles } from '@/services/Files';
 import type { OcrEngine, RecognisedWord } from '@/services/OcrEngine';
 import type { Services } from '@/services/Services';
+
 import { SCRATCH_FOLDER } from '../scratch';
 import { isWorthKeeping, readsClearlyBetter, readsWell } from './legibility';
 import { isBlank, turnJpeg } from './pageImage';

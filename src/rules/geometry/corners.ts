@@ -1,4 +1,5 @@
 import type { Corners, Point, Size } from '@/model/geometry';
+
 import { cross, subtract } from './points';
 
 export function rectangle(left: number, top: number, right: number, bottom: number): Corners {

@@ -1,4 +1,5 @@
 import { fitWithin, type Box, type Point, type Size } from '@/model/geometry';
+
 import { clamp } from '../numbers';
 
 const MAX_ZOOM = 6;

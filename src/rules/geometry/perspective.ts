@@ -1,4 +1,5 @@
 import type { Corners, Point } from '@/model/geometry';
+
 import { cross, subtract } from './points';
 
 /** A 3 by 3 matrix, row after row, as Skia takes it. */

@@ -1,4 +1,5 @@
 import type { Point } from '@/model/geometry';
+
 import { clamp } from '../numbers';
 
 export function distance(from: Point, to: Point): number {

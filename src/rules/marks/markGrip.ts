@@ -1,7 +1,8 @@
 import type { Box, Point } from '@/model/geometry';
+
+import { keepOnPage, resizeBox } from './marks';
 import { contains, grow } from '../geometry/boxes';
 import { toPage, toStage, type Frame } from '../geometry/pageView';
-import { keepOnPage, resizeBox } from './marks';
 
 /** By what a finger holds the selected mark. */
 export type Grip = 'body' | 'handle';

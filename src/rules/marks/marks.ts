@@ -1,5 +1,6 @@
 import type { Annotation, Signature } from '@/model/annotation';
 import type { Box, Point, Size } from '@/model/geometry';
+
 import { boxAround, centreOf, grow, overlap } from '../geometry/boxes';
 import { clamp } from '../numbers';
 import { crossingTest, pointsOf, refitStroke, signatureBounds } from './strokes';

@@ -1,4 +1,5 @@
 import type { Box, Point } from '@/model/geometry';
+
 import { boxAround, overlap } from '../geometry/boxes';
 
 /** A stroke is stored as a flat list: x, y, x, y... */

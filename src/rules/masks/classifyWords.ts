@@ -1,6 +1,7 @@
 import type { MaskKind } from '@/model/mask';
-import { plainText } from '../text/plainText';
+
 import { findSensitiveSpans } from './patterns';
+import { plainText } from '../text/plainText';
 
 export interface SpacedWord {
   text: string;

@@ -1,6 +1,7 @@
 import type { MaskKind } from '@/model/mask';
-import { digitsOf } from '../text/plainText';
+
 import { findSpans, type SensitiveSpan, type Span } from './spans';
+import { digitsOf } from '../text/plainText';
 
 const CARD_DIGITS = { min: 13, max: 19 };
 const PHONE_DIGITS = { min: 7, max: 15 };

@@ -1,8 +1,9 @@
 import type { Size } from '@/model/geometry';
 import type { MaskKind, MaskRegion } from '@/model/mask';
 import type { OcrBlock, Page } from '@/model/page';
-import { gapBetween, grow, shortSide, unionOf } from '../geometry/boxes';
+
 import { classifyWords, type SpacedWord } from './classifyWords';
+import { gapBetween, grow, shortSide, unionOf } from '../geometry/boxes';
 
 /** Both in letter heights. */
 const MARGIN = 0.25;

@@ -1,6 +1,7 @@
 import type { Annotation } from '@/model/annotation';
 import type { Box, Size } from '@/model/geometry';
 import type { OcrBlock } from '@/model/page';
+
 import { grow, overlap, shortSide } from '../geometry/boxes';
 import { crossingTest } from '../marks/strokes';
 

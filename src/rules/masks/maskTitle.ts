@@ -1,5 +1,5 @@
-import { digitsOf, plainText } from '../text/plainText';
 import { classifyWords } from './classifyWords';
+import { digitsOf, plainText } from '../text/plainText';
 
 /** As many as a card's last four. Fewer digits match by chance. */
 const TELLING_DIGITS = /\d{4,}/g;

@@ -1,7 +1,7 @@
-import { digitsOf } from '../text/plainText';
 import { findDigitRuns } from './digitRuns';
 import { withoutEverydayNumbers } from './everydayNumbers';
 import { findSpans, type SensitiveSpan } from './spans';
+import { digitsOf } from '../text/plainText';
 
 const { raw } = String;
 

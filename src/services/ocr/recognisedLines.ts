@@ -1,5 +1,6 @@
 import { unionOf } from '@/rules/geometry/boxes';
 import { isEastAsian, needsSpaceBetween } from '@/rules/text/scripts';
+
 import type { RecognisedWord } from '../OcrEngine';
 
 type Piece = Omit<RecognisedWord, 'line'>;

@@ -4,6 +4,7 @@ import { newDraftPage, newScanDraft } from '@/capture/draft/newDraft';
 import { requireRoom } from '@/capture/draft/scanLimits';
 import type { Placement } from '@/model/draft';
 import { usableFilter } from '@/rules/plans';
+
 import type { Core } from '../Core';
 
 export interface NewPhoto {

@@ -1,4 +1,5 @@
 import { deleteUnchargedScan, listUnchargedScans } from '@/db/unchargedScans';
+
 import type { Core } from '../Core';
 
 /** Charging the latest scan twice counts once, so a kill between these two writes does no harm. */

@@ -4,6 +4,7 @@ import type { DraftPage } from '@/model/draft';
 import { addRotations, type Corners, type Rotation } from '@/model/geometry';
 import type { Filter } from '@/model/page';
 import { allowsFilter, ProRequiredError } from '@/rules/plans';
+
 import type { Core } from '../Core';
 
 /** Each resolves once its change is stored. */

@@ -2,6 +2,7 @@ import type { Bundle } from '@/model/bundle';
 import type { CloudFolder } from '@/services/CloudDrive';
 import type { Services } from '@/services/Services';
 import type { MayGoOn, SyncProblem } from '@/services/SyncStore';
+
 import { imagePath } from '../imagePath';
 import { cloudImageName, imagesFolderOf, versionThatSent } from './cloudNames';
 import { uploadWhole } from './uploadWhole';

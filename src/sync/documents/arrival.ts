@@ -7,6 +7,7 @@ import type { ScanDocument } from '@/model/document';
 import { documentFolder } from '@/model/paths';
 import type { Files } from '@/services/Files';
 import type { SyncProblem } from '@/services/SyncStore';
+
 import { imagePath } from '../imagePath';
 import type { SyncContext } from '../SyncContext';
 import { recordOf } from '../versions';

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+
 import { listAnnotatedPages, replaceAnnotations } from '@/db/annotations';
 import type { Reader, Transaction } from '@/db/Database';
 import { deleteDocument, getDocument, putDocument } from '@/db/documents';
@@ -9,6 +10,7 @@ import type { BundleContent, BundlePage } from '@/model/bundle';
 import type { ScanDocument } from '@/model/document';
 import type { Page } from '@/model/page';
 import { fileNameOf } from '@/model/paths';
+
 import { imagePath } from '../imagePath';
 import { entriesOfDocument, mergeIntoLibrary, reviveVault } from '../library/libraryContent';
 

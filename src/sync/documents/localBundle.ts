@@ -5,6 +5,7 @@ import {
   type SyncRecord,
 } from '@/db/sync/syncRecords';
 import { imageNamesOf, type Bundle, type BundleContent } from '@/model/bundle';
+
 import type { SyncContext } from '../SyncContext';
 import { bundleOf, editedVersion, recordOf, stampOf } from '../versions';
 import { readDocumentContent } from './documentContent';

@@ -6,6 +6,7 @@ import { getSyncRecord, setPushed } from '@/db/sync/syncRecords';
 import { listVaults } from '@/db/vaults';
 import { imageNamesOf, type Bundle } from '@/model/bundle';
 import type { SyncProblem } from '@/services/SyncStore';
+
 import { imagePath } from '../imagePath';
 import type { SyncContext } from '../SyncContext';
 import { mergedVersion } from '../versions';

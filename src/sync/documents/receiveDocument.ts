@@ -2,6 +2,7 @@ import type { Reader } from '@/db/Database';
 import { belongToOthers } from '@/db/sync/syncRecords';
 import { includesVersion, type Bundle } from '@/model/bundle';
 import type { SyncProblem } from '@/services/SyncStore';
+
 import type { SyncContext } from '../SyncContext';
 import { commitArrival, downloadImages, storeBundle, type Arrival } from './arrival';
 import { localBundle } from './localBundle';

@@ -3,6 +3,7 @@ import { getDocument, updateDocument } from '@/db/documents';
 import { putSyncRecord, setPushed } from '@/db/sync/syncRecords';
 import { imageNamesOf, type Bundle } from '@/model/bundle';
 import type { SyncProblem } from '@/services/SyncStore';
+
 import { imagePath } from '../imagePath';
 import type { SyncContext } from '../SyncContext';
 import { recordOf } from '../versions';

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { v5 as deriveId } from 'uuid';
+
 import {
   includesVersion,
   type Bundle,
@@ -7,6 +8,7 @@ import {
   type DocumentContent,
 } from '@/model/bundle';
 import { MAX_TITLE_LENGTH } from '@/model/document';
+
 import { bundleOf, editedVersion } from '../versions';
 
 const COPY_SUFFIX = ' (conflict copy)';

@@ -5,6 +5,7 @@ import { deleteTag, listTags, putTag } from '@/db/tags';
 import { deleteVault, listDocumentIdsInVault, listVaults, putVault } from '@/db/vaults';
 import type { LibraryEntry, LibraryItem } from '@/model/bundle';
 import type { ScanDocument } from '@/model/document';
+
 import { changedEntries, mergeEntries, withLocalEdits } from './libraryEntries';
 
 async function listVaultsAndTags(transaction: Transaction): Promise<LibraryItem[]> {

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+
 import { libraryItemSchema, type LibraryEntry, type LibraryItem } from '@/model/bundle';
 import { PRESET_VAULTS } from '@/model/vault';
 

@@ -1,6 +1,7 @@
 import type { Transaction } from '@/db/Database';
 import { getSyncRecord, putSyncRecord, setPushed } from '@/db/sync/syncRecords';
 import { includesVersion, LIBRARY_BUNDLE_ID, type Bundle, type LibraryEntry } from '@/model/bundle';
+
 import type { SyncContext } from '../SyncContext';
 import { bundleOf, editedVersion, mergedVersion, recordOf, stampOf } from '../versions';
 import { currentEntries, mergeIntoLibrary } from './libraryContent';

@@ -1,4 +1,5 @@
 import { FULL_FRAME } from '@/model/geometry';
+
 import { INSET_CORNERS } from '../../fakes/edgeDetector';
 import {
   cameraFile,

@@ -1,6 +1,7 @@
 import { listAnnotations } from '@/db/annotations';
 import { deleteDocument, getDocument } from '@/db/documents';
 import { listPages, replacePages, updatePage } from '@/db/pages';
+
 import { addDocument } from '../../support/addDocument';
 import { capture, draftPages, idsOf, review, scanOf } from '../../support/drafts';
 import { fileFaults, NO_FILE_FAULTS } from '../../support/fileFaults';

@@ -2,6 +2,7 @@ import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import type { Page } from '@/model/page';
 import { errorMessage } from '@/rules/errorMessage';
+
 import {
   cameraFile,
   capture,

@@ -1,6 +1,7 @@
 import { getDocument } from '@/db/documents';
 import { listPages } from '@/db/pages';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { INSET_CORNERS } from '../../fakes/edgeDetector';
 import { capture, capturePages, scanOf } from '../../support/drafts';
 import { fileFaults, NO_FILE_FAULTS } from '../../support/fileFaults';

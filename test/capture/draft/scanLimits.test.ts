@@ -1,4 +1,5 @@
 import { listPages } from '@/db/pages';
+
 import { cameraFile, capture, capturePages, draftPages, idsOf, scanOf } from '../../support/drafts';
 import { openTestApp, setPro, type TestApp } from '../../support/testApp';
 

@@ -5,6 +5,7 @@ import { readGrey } from '@/imaging/readGrey';
 import { ImageFormat } from '@/imaging/skia';
 import type { Point } from '@/model/geometry';
 import type { PickedPhoto } from '@/services/Photos';
+
 import { describePhoto } from '../../../dev/node/photos';
 import { tinyPhoto, usersFiles } from '../../support/drafts';
 import { createTestServices, type TestServices } from '../../support/testServices';

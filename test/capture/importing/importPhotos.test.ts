@@ -1,4 +1,5 @@
 import { withStoredImage } from '@/capture/withStoredImage';
+
 import {
   capture,
   capturePages,

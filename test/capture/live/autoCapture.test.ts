@@ -1,4 +1,5 @@
 import { startingAt } from '@/rules/geometry/corners';
+
 import { startFilm } from '../../support/live/film';
 import { lyingOn, ON_DESK, type Scene } from '../../support/live/scenes';
 import { blankSheet, LETTERS, sparseSheet, squared, typedSheet } from '../../support/live/sheets';

@@ -2,6 +2,7 @@ import { placeInView } from '@/capture/live/placeInView';
 import { createOutlineSteadier, movement } from '@/capture/live/steadyOutline';
 import { FULL_FRAME } from '@/model/geometry';
 import { mapCorners, startingAt } from '@/rules/geometry/corners';
+
 import { ON_DESK } from '../../support/live/scenes';
 
 const FRAME = { width: 240, height: 320 };

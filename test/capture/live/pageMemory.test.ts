@@ -1,5 +1,6 @@
 import { mapInk } from '@/capture/ink/inkMap';
 import { rememberPage } from '@/capture/live/pageMemory';
+
 import { frameOf, lyingOn, ON_DESK } from '../../support/live/scenes';
 import { typedSheet } from '../../support/live/sheets';
 

@@ -1,6 +1,7 @@
 import { moveCorner } from '@/capture/review/moveCorner';
 import { FULL_FRAME, type Corners } from '@/model/geometry';
 import { isConvex } from '@/rules/geometry/corners';
+
 import { seededRandom } from '../../support/seededRandom';
 
 test('a corner goes where it is dragged', () => {

@@ -3,6 +3,7 @@ import { disposing } from '@/imaging/disposing';
 import { encodeJpeg, paintImage } from '@/imaging/images';
 import { TileMode } from '@/imaging/skia';
 import { FULL_FRAME } from '@/model/geometry';
+
 import { INSET_CORNERS } from '../../fakes/edgeDetector';
 import { cameraFile, draftPages, review, scanOf } from '../../support/drafts';
 import { seededRandom } from '../../support/seededRandom';

@@ -2,6 +2,7 @@ import { cropPage } from '@/imaging/cropPage';
 import { createEdgeDetector } from '@/imaging/EdgeDetector';
 import { paintImage } from '@/imaging/images';
 import { FULL_FRAME } from '@/model/geometry';
+
 import { loadEdgeModel } from '../../../dev/node/edgeModel';
 import { loadSkia } from '../../../dev/node/skia';
 import {

@@ -1,6 +1,7 @@
 import { fitToPhoto } from '@/imaging/edges/fitToPhoto';
 import { probeSides } from '@/imaging/edges/probeSides';
 import { rectangle } from '@/rules/geometry/corners';
+
 import { loadSkia } from '../../../dev/node/skia';
 import { photographSheet, worstError } from '../../support/edges/edgeScenes';
 

@@ -2,6 +2,7 @@ import { isPrintedBox } from '@/imaging/edges/isPrintedBox';
 import { probeSides } from '@/imaging/edges/probeSides';
 import { paintImage } from '@/imaging/images';
 import { rectangle } from '@/rules/geometry/corners';
+
 import { loadSkia } from '../../../dev/node/skia';
 import { fillBox } from '../../support/paint';
 

@@ -1,5 +1,6 @@
 import { isScreenshotOrScan } from '@/imaging/edges/isScreenshotOrScan';
 import { paintImage } from '@/imaging/images';
+
 import { loadSkia } from '../../../dev/node/skia';
 import { a4Corners, photographSheet, SMALL_PHOTO } from '../../support/edges/edgeScenes';
 import { fillBox } from '../../support/paint';

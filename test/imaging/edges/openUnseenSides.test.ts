@@ -1,6 +1,7 @@
 import { openUnseenSides } from '@/imaging/edges/openUnseenSides';
 import { inPixels, rectangle } from '@/rules/geometry/corners';
 import { distance } from '@/rules/geometry/points';
+
 import { a4Corners, SMALL_PHOTO, worstError } from '../../support/edges/edgeScenes';
 
 const PAGE = rectangle(0.3, 0.2, 0.7, 0.8);

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+
 import { coverBulges } from '@/imaging/edges/fitToOutline';
 import { fromTopLeft } from '@/imaging/edges/fromTopLeft';
 import { readPage } from '@/imaging/edges/readPage';
 import { isConvex, rectangle } from '@/rules/geometry/corners';
+
 import { mapsOf } from '../../support/edges/edgeMaps';
 import { a4Corners, SMALL_PHOTO, worstError } from '../../support/edges/edgeScenes';
 import { seededRandom } from '../../support/seededRandom';

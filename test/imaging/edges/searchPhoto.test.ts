@@ -1,6 +1,7 @@
 import { fromTopLeft } from '@/imaging/edges/fromTopLeft';
 import { searchPhoto } from '@/imaging/edges/searchPhoto';
 import { rectangle } from '@/rules/geometry/corners';
+
 import { loadSkia } from '../../../dev/node/skia';
 import { mapsOf } from '../../support/edges/edgeMaps';
 import { photographSheet, SMALL_PHOTO, worstError } from '../../support/edges/edgeScenes';

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+
 import { FULL_FRAME } from '@/model/geometry';
 import { areaOf, isConvex, startingAt } from '@/rules/geometry/corners';
+
 import { anyPage } from '../../support/anyGeometry';
 
 fc.configureGlobal({ seed: 1 });

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+
 import { FULL_FRAME } from '@/model/geometry';
 import { homographyOnto, invert, project } from '@/rules/geometry/perspective';
 import { distance } from '@/rules/geometry/points';
+
 import { anyPage, anyPoint, between } from '../../support/anyGeometry';
 
 fc.configureGlobal({ seed: 1 });

@@ -1,4 +1,5 @@
 import { boundsOf, markAt, placeMark, resizeBox, signatureMark } from '@/rules/marks/marks';
+
 import { penStroke, textBox, zigzagSignature } from '../../support/marks';
 
 const PAGE = { x: 0, y: 0, width: 1000, height: 1000 };

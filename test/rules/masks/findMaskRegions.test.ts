@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+
 import { findMaskRegions } from '@/rules/masks/findMaskRegions';
+
 import { layOutWords } from '../../support/words';
 
 const SEEDED = { seed: 8, numRuns: 300 };

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { foldQuery, foldText } from '@/rules/text/foldText';
 import { snippetOf } from '@/rules/text/snippet';
 

@@ -1,4 +1,5 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+
 import { disposing } from '@/imaging/disposing';
 import type { GreyImage } from '@/imaging/GreyImage';
 import { drawStretched, imageFromRgba, paintImage, resizeImage } from '@/imaging/images';
@@ -8,6 +9,7 @@ import { FULL_FRAME, type Box, type Corners, type Size } from '@/model/geometry'
 import { inPixels, mapCorners } from '@/rules/geometry/corners';
 import { homographyOnto } from '@/rules/geometry/perspective';
 import { distance } from '@/rules/geometry/points';
+
 import { fillBox } from '../paint';
 import { seededRandom } from '../seededRandom';
 

@@ -3,6 +3,7 @@ import { createLiveScanner, type CaptureMode } from '@/capture/live/liveScanner'
 import type { Corners } from '@/model/geometry';
 import { mapCorners } from '@/rules/geometry/corners';
 import { clampToPhoto } from '@/rules/geometry/points';
+
 import { seededRandom } from '../seededRandom';
 import { frameOf, ON_DESK, type Scene } from './scenes';
 

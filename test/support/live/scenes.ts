@@ -4,6 +4,7 @@ import { FULL_FRAME, type Box, type Corners, type Point } from '@/model/geometry
 import { mapCorners } from '@/rules/geometry/corners';
 import { homographyOnto, invert, project } from '@/rules/geometry/perspective';
 import { clamp } from '@/rules/numbers';
+
 import { liveFrameFromRgba } from '../../../dev/shared/liveFrame';
 import { seededRandom } from '../seededRandom';
 import { SHEET, type Rgb, type Sheet } from './sheets';

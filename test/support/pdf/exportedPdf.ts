@@ -1,8 +1,10 @@
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
+
 import type { Box } from '@/model/geometry';
-import { readUri } from '../../../dev/node/files';
+
 import { readPdf, type PdfImage } from './readPdf';
+import { readUri } from '../../../dev/node/files';
 
 /** An export as its receiver gets it: the file, its text and its pixels. */
 export async function readExport(uri: string) {

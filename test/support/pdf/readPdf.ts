@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+
 import type { Box, Point, Size } from '@/model/geometry';
 
 export interface PdfImage extends Size {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+
 import { FRAME_MS } from '../live/film';
 import { frameOf, ON_DESK, type Scene } from '../live/scenes';
 import { typedSheet } from '../live/sheets';

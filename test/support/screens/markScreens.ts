@@ -1,7 +1,9 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
 import { pointsOf } from '@/rules/marks/strokes';
+
 import { readExport } from '../pdf/exportedPdf';
 import type { TestApp } from '../testApp';
 import { tap } from './renderApp';

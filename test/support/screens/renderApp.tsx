@@ -1,7 +1,9 @@
 import { fireEvent, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+
 import { AppProviders } from '@/components/app/AppProviders';
+
 import { afterThisTest } from '../cleanUp';
 import type { TestApp } from '../testApp';
 

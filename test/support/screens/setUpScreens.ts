@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { TextDecoder } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
 
 // The WebAssembly stand-ins need encodings that Expo's own decoder lacks.

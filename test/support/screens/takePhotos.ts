@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { draftPages, idsOf } from '../drafts';
 import type { TestApp } from '../testApp';
 import { tap } from './renderApp';

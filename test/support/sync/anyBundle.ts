@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { imageNamesOf, type Bundle, type DocumentContent } from '@/model/bundle';
 import { MAX_TITLE_LENGTH } from '@/model/document';
 import { ROTATIONS } from '@/model/geometry';

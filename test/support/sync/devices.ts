@@ -6,6 +6,7 @@ import { documentFilePath, documentFolder } from '@/model/paths';
 import type { Vault } from '@/model/vault';
 import type { Files } from '@/services/Files';
 import type { Services } from '@/services/Services';
+
 import { createFakeCloud } from '../../../dev/cloud/fakeCloud';
 import { createNodeFiles } from '../../../dev/node/files';
 import { addDocument } from '../addDocument';

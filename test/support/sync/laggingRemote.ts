@@ -1,4 +1,5 @@
 import type { Files } from '@/services/Files';
+
 import { createMemoryFiles } from './memoryFiles';
 
 type Change = (files: Files) => Promise<void>;

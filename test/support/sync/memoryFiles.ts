@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+
 import type { Files } from '@/services/Files';
 
 /** One folder of a disk that is kept in memory, for tests that touch files by the thousand. */

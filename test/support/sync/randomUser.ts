@@ -1,6 +1,7 @@
 import { deleteTag, putTag } from '@/db/tags';
 import { deleteVault } from '@/db/vaults';
 import { PRESET_VAULT_IDS } from '@/model/vault';
+
 import { DAY } from '../../fakes/clock';
 import { addDocument } from '../addDocument';
 import { libraryOf } from '../libraryOf';

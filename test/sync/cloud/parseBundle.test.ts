@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+
 import { imageNamesOf } from '@/model/bundle';
 import { parseBundle } from '@/sync/cloud/parseBundle';
+
 import { anyBundle, anyId } from '../../support/sync/anyBundle';
 
 fc.configureGlobal({ seed: 1, numRuns: 200 });

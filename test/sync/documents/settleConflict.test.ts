@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+
 import { bundleSchema } from '@/model/bundle';
 import { settleConflict } from '@/sync/documents/settleConflict';
+
 import { anyBundle } from '../../support/sync/anyBundle';
 
 fc.configureGlobal({ seed: 1 });

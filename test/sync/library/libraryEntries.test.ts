@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import type { LibraryEntry } from '@/model/bundle';
 import { PRESET_VAULTS, type Vault } from '@/model/vault';
 import { mergeEntries, withLocalEdits } from '@/sync/library/libraryEntries';

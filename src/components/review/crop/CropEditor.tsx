@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+
 import { withStoredImage } from '@/capture/withStoredImage';
 import { ActionRow, ActionTile, Banner, EditorHeader, Loaded, Screen } from '@/components/ui';
 import { useApp } from '@/hooks/useApp';
@@ -10,6 +11,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { sizeOf } from '@/imaging/images';
 import { fitWithin, FULL_FRAME, type Corners } from '@/model/geometry';
 import { contentColumn, space } from '@/theme';
+
 import { Stage } from '../Stage';
 import { CropFrame, FRAME_MARGIN } from './CropFrame';
 

@@ -5,6 +5,7 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+
 import { moveCorner } from '@/capture/review/moveCorner';
 import { moveActions, spokenActions } from '@/components/ui';
 import type { Corners, Size } from '@/model/geometry';

@@ -5,10 +5,12 @@ import Animated, {
   useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+
 import { StoredImage } from '@/components/ui';
 import type { Corners, Size } from '@/model/geometry';
 import { clampToPhoto } from '@/rules/geometry/points';
 import { radius, space, useColours } from '@/theme';
+
 import { HANDLE_REACH } from './CropHandle';
 import { outlinePath } from './outlinePath';
 

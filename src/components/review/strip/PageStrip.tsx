@@ -3,11 +3,13 @@ import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
 import type { PageFlag } from '@/capture/review/pageFlags';
 import { useApp } from '@/hooks/useApp';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { DraftPage } from '@/model/draft';
 import { contentColumn, MAX_CONTENT_WIDTH, radius, shadow, space, useColours } from '@/theme';
+
 import { PageThumbnail } from '../PageThumbnail';
 import { AddPageTile } from './AddPageTile';
 import { PageTile } from './PageTile';

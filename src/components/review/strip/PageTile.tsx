@@ -6,10 +6,12 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+
 import type { PageFlag } from '@/capture/review/pageFlags';
 import { Icon, PageButton, spokenActions } from '@/components/ui';
 import type { DraftPage } from '@/model/draft';
 import { opacity, PAGE_TILE, space, useColours } from '@/theme';
+
 import { FLAG_TEXTS } from '../FlagBanner';
 import { PageThumbnail } from '../PageThumbnail';
 import { SLOT_WIDTH, slotDuringDrag, TILE } from './stripLayout';

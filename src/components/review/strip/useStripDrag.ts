@@ -1,3 +1,4 @@
+import type { FlatList, LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   clamp,
@@ -7,7 +8,6 @@ import {
   useFrameCallback,
   useSharedValue,
 } from 'react-native-reanimated';
-import type { FlatList, LayoutChangeEvent } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { DraftPage } from '@/model/draft';

@@ -1,7 +1,7 @@
 import type { CloudStorageScope } from 'react-native-cloud-storage';
 
-import type { CloudDrive, CloudFolder } from '../../CloudDrive';
 import { nativePath, uploadOptions, type CloudClient, type Scopes } from './CloudClient';
+import type { CloudDrive, CloudFolder } from '../../CloudDrive';
 
 /** iCloud lists a file that it has not downloaded yet as ".NAME.icloud". */
 const PLACEHOLDER_NAME = /^\.(.+)\.icloud$/;
