@@ -7,7 +7,7 @@ import numpy as np
 from documents import blocks
 from documents.sheet import Box, Sheet
 from drawing.arrays import Grey
-from drawing.dice import chance
+from drawing.dice import chance, log_uniform
 from material import Material
 
 
@@ -32,7 +32,7 @@ def slip(material: Material) -> Grey:
     """An envelope, index card or sticky note: blank but for a few faint words."""
     sheet = Sheet(material, width=360, height=360 / uniform(1, 2.4))
     sheet.font = choice(material.fonts.handwriting if chance(0.7) else material.fonts.every)
-    sheet.ink_strength = uniform(0.2, 0.9)
+    sheet.ink_strength = log_uniform(0.1, 0.9)
     body = sheet.whole.inset(uniform(20, 110), sheet.height * uniform(0.1, 0.35))
     size = min(uniform(14, 70), body.height - 1)
     written = body._replace(height=min(body.height, size * uniform(1.1, 4)))

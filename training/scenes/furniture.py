@@ -32,7 +32,7 @@ def table_under(material: Material, quad: Quad, table_top: Grey) -> Grey:
 
 
 def add_doors(material: Material, canvas: Grey) -> None:
-    quad = place(3, randint(4, 9), choice([Framing.BRIMMING, Framing.OVERFLOWING]))
+    quad = place(3, randint(4, 9), Framing.OVERFLOWING)
     for index in range(-randint(0, 1), randint(1, 2)):
         left = index * 1.04
         lay(canvas, _door(material), beside(quad, left, 0, left + 1, 1))

@@ -71,6 +71,7 @@ RECEIPT = Habits(
     in_dim_light=0.2,
 )
 NOTES = Habits(notes, on_folder=0.25, bound=0.55, spiral_if_bound=0.75, thick=0.3, rounded=0.15)
+SLIP = Habits(slip, on_pale_desk=0.05, on_busy_desk=0, by_pale_neighbour=0, in_dim_light=0.25)
 CARD = Habits(card, bent=0, stacked=0, tinted=0.25, rounded=0.85, dog_eared=0, held=0.25)
 
 DOCUMENTS: Mapping[Habits, float] = {
@@ -79,7 +80,7 @@ DOCUMENTS: Mapping[Habits, float] = {
     Habits(photographed_page, on_busy_desk=0.18, stacked=0.17, bound=0.08): 7,
     RECEIPT: 28,
     NOTES: 13,
-    Habits(slip, on_pale_desk=0.15, on_busy_desk=0, by_pale_neighbour=0): 4.5,
+    SLIP: 9,
     CARD: 7,
     Habits(ticket, on_pale_desk=0.45, stacked=0.01, tinted=0.4): 6,
     Habits(cover, bent=0.1, thick=0.5, stacked=0, dog_eared=0): 2.5,

@@ -43,9 +43,9 @@ def _doors(material: Material) -> Grey:
 
 
 PLACES: Mapping[Callable[[Material], Grey], float] = {
-    _room: 34,
+    _room: 38,
     _desk: 34,
-    _doors: 13,
+    _doors: 9,
     any_surface: 12,
     ornament: 7,
 }
