@@ -27,7 +27,7 @@ async function eraseThisDevice({
   }
 }
 
-/** Keeps only the entitlement and today's quota. */
+/** Keeps only the entitlement, today's quota and the Library's sort order. */
 export async function deleteAllData(
   app: OpenApp,
   { cloudToo }: { cloudToo: boolean },
